@@ -1,0 +1,46 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  '@gorhom',
+  '@notifee',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'standard-navigation',
+];
+
+function createProject(platform, testMatch) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    testEnvironment: '<rootDir>/test/setup/environment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/native-mocks.ts', '<rootDir>/test/setup/console.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    modulePathIgnorePatterns: ['<rootDir>/build/'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    createProject('ios', ['<rootDir>/{src,test,dev,plugins,scripts}/**/*.test.{ts,tsx}']),
+    // Android repeats the tests whose subject can differ by platform.
+    createProject('android', [
+      '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      '<rootDir>/src/infrastructure/**/device-*.test.{ts,tsx}',
+    ]),
+  ],
+};
