@@ -1,0 +1,46 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { z } from 'zod';
+
+dayjs.extend(utc);
+
+/** `YYYY-MM-DD` without a time zone. String order equals date order. */
+export type CalendarDate = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export const calendarDateSchema = z.iso.date();
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Clamps to the last day of a shorter month. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return dayjs.utc(date).add(monthCount, 'month').format(DATE_FORMAT);
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function getDayNumber(date: CalendarDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
+
+export function getMonthRange(date: CalendarDate): DateRange {
+  const day = dayjs.utc(date);
+  return {
+    startDate: day.startOf('month').format(DATE_FORMAT),
+    endDate: day.endOf('month').format(DATE_FORMAT),
+  };
+}
+
+/** Returns the `dayCount` days that end with `endDate`. */
+export function getTrailingRange(endDate: CalendarDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}

@@ -1,0 +1,50 @@
+import { addDays, type CalendarDate, getDayNumber } from './calendar-date';
+import type { Prompt } from './prompt';
+import type { Settings } from './settings';
+
+const ANSWER_COOLDOWN_DAY_COUNT = 60;
+
+export interface PromptSelectionState {
+  /** The non-program prompts, in bundled order. */
+  prompts: readonly Prompt[];
+  /** The date of the latest saved entry for each answered prompt id. */
+  lastAnsweredDates: ReadonlyMap<string, CalendarDate>;
+  settings: Pick<Settings, 'lastPromptDate' | 'todayPromptId'>;
+}
+
+function rotatePrompts(prompts: readonly Prompt[], startIndex: number): Prompt[] {
+  return [...prompts.slice(startIndex), ...prompts.slice(0, startIndex)];
+}
+
+/** Returns the first candidate outside its cooldown, or else the least recently answered one. */
+function findEligiblePrompt(
+  candidates: readonly Prompt[],
+  { lastAnsweredDates }: PromptSelectionState,
+  date: CalendarDate,
+): Prompt {
+  const latestEligibleDate = addDays(date, -ANSWER_COOLDOWN_DAY_COUNT);
+  const getAnsweredDate = (prompt: Prompt): string => lastAnsweredDates.get(prompt.id) ?? '';
+  return (
+    candidates.find((prompt) => getAnsweredDate(prompt) <= latestEligibleDate) ??
+    candidates.reduce((oldest, prompt) =>
+      getAnsweredDate(prompt) < getAnsweredDate(oldest) ? prompt : oldest,
+    )
+  );
+}
+
+/** Returns the prompt pinned to `date`, or else the first eligible one from the date's index. */
+export function selectDailyPrompt(state: PromptSelectionState, date: CalendarDate): Prompt {
+  const { prompts, settings } = state;
+  const pinnedPromptId = settings.lastPromptDate === date ? settings.todayPromptId : null;
+  const candidates = rotatePrompts(prompts, getDayNumber(date) % prompts.length);
+  return (
+    candidates.find((prompt) => prompt.id === pinnedPromptId) ??
+    findEligiblePrompt(candidates, state, date)
+  );
+}
+
+/** Returns the first eligible prompt after the one that `selectDailyPrompt` returns. */
+export function selectNextPrompt(state: PromptSelectionState, date: CalendarDate): Prompt {
+  const currentIndex = state.prompts.indexOf(selectDailyPrompt(state, date));
+  return findEligiblePrompt(rotatePrompts(state.prompts, currentIndex).slice(1), state, date);
+}

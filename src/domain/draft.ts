@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { type Entry, entrySchema } from './entry';
+import { timestampSchema } from './local-time';
+import { type MoodLog, type MoodScore, moodScoreSchema } from './mood-log';
+
+/** An entry that is not saved yet, or unsaved edits to the entry with the same id. */
+export const draftSchema = entrySchema.extend({
+  // A draft keeps blank and over-long text; only Save applies the limits.
+  title: z.string(),
+  body: z.string(),
+  isDraft: z.literal(true),
+  /** `null` follows the check-in of `entryDate`. A `score` of `null` means no mood. */
+  moodSelection: z
+    .object({ score: moodScoreSchema.nullable(), selectedAt: timestampSchema })
+    .nullable(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+export const savableDraftSchema = draftSchema.extend({
+  title: entrySchema.shape.title,
+  body: entrySchema.shape.body,
+});
+
+export function createEmptyDraft(
+  fields: Pick<Draft, 'id' | 'createdAt' | 'entryDate' | 'promptId' | 'lovedOneId'>,
+): Draft {
+  return {
+    ...fields,
+    updatedAt: fields.createdAt,
+    title: '',
+    body: '',
+    stage: null,
+    moodLogId: null,
+    moodSelection: null,
+    isDraft: true,
+  };
+}
+
+export function createDraftFromEntry(entry: Entry): Draft {
+  const moodSelection = entry.moodLogId ? null : { score: null, selectedAt: entry.updatedAt };
+  return { ...entry, moodSelection, isDraft: true };
+}
+
+const EDITABLE_FIELDS = ['title', 'body', 'entryDate', 'promptId', 'stage', 'lovedOneId'] as const;
+
+export function hasSameContent(first: Draft, second: Draft): boolean {
+  return (
+    EDITABLE_FIELDS.every((field) => first[field] === second[field]) &&
+    first.moodSelection?.score === second.moodSelection?.score
+  );
+}
+
+/** Returns the entry's mood. A check-in made after `selection` takes precedence over it. */
+export function resolveMoodScore(
+  selection: Draft['moodSelection'],
+  moodLog: MoodLog | null,
+): MoodScore | null {
+  if (selection === null) return moodLog?.score ?? null;
+  if (selection.score === null) return null;
+  return moodLog && moodLog.updatedAt > selection.selectedAt ? moodLog.score : selection.score;
+}

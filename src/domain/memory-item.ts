@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { timestampSchema } from './local-time';
+import { mediaPathSchema } from './media-path';
+import { createTextSchema } from './text';
+
+export const MAX_MEMORY_TEXT_LENGTH = 5_000;
+export const MAX_CAPTION_LENGTH = 280;
+
+export const memoryItemSchema = z
+  .object({
+    id: z.uuid(),
+    lovedOneId: z.uuid(),
+    albumId: z.uuid().nullable(),
+    kind: z.enum(['photo', 'voice', 'text']),
+    filePath: mediaPathSchema.nullable(),
+    durationSec: z.int().nonnegative().nullable(),
+    text: createTextSchema('This memory', MAX_MEMORY_TEXT_LENGTH),
+    caption: createTextSchema('The caption', MAX_CAPTION_LENGTH).trim(),
+    createdAt: timestampSchema,
+  })
+  .refine(({ kind, filePath }) => (kind === 'text') === (filePath === null), {
+    path: ['filePath'],
+    message: 'filePath must be null exactly when kind is "text"',
+  });
+
+export type MemoryItem = z.infer<typeof memoryItemSchema>;
