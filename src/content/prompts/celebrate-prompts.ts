@@ -94,17 +94,17 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-019',
-    text: 'What did they get away with?',
-    assumptions: ['sharedYears'],
+    text: 'What mischief did they always get away with?',
+    assumptions: ['closeRelationship', 'sharedYears'],
   },
   {
     id: 'celebrate-020',
-    text: 'How did they first come into your life, or you into theirs?',
+    text: 'Write only the opening line of the story of you and them.',
     assumptions: [],
   },
   {
     id: 'celebrate-021',
-    text: 'List what you’d have found in their pockets, bag or glove box.',
+    text: 'List the things they never left home without.',
     assumptions: ['sharedYears', 'person'],
   },
   {
@@ -129,12 +129,12 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-026',
-    text: 'What did you most enjoy daydreaming about for them?',
+    text: '“What I wanted most for you was…”',
     assumptions: ['closeRelationship'],
   },
   {
     id: 'celebrate-027',
-    text: 'Describe them completely at rest.',
+    text: 'Describe them on a lazy afternoon with nowhere to be.',
     assumptions: ['sharedYears'],
   },
   {
@@ -194,7 +194,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-039',
-    text: 'If someone asked about them and had all evening, where would you begin?',
+    text: 'A stranger finds this page in a hundred years. Tell that reader who it’s about.',
     assumptions: [],
   },
   {
@@ -209,7 +209,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-042',
-    text: 'What did you learn about yourself because they existed?',
+    text: 'Write down the smallest true detail you know about them.',
     assumptions: [],
   },
   {
@@ -229,7 +229,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-046',
-    text: 'Pick one small object to stand for them on a shelf. What is it?',
+    text: 'Pick a pocket-sized keepsake to remember them by, real or imagined. What is it?',
     assumptions: [],
   },
   {
@@ -244,12 +244,12 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-049',
-    text: 'Which minute with them would you keep in a jar if you could?',
+    text: 'Which unremarkable minute with them turned out to be one you treasure?',
     assumptions: ['closeRelationship', 'sharedYears'],
   },
   {
     id: 'celebrate-050',
-    text: 'Is there a story behind what they were called?',
+    text: 'Is there a story behind a name or nickname they had, or might have had?',
     assumptions: [],
   },
   {
@@ -280,7 +280,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   {
     id: 'celebrate-056',
     text: 'Plan their perfect day: the weather, the food, the company.',
-    assumptions: ['sharedYears'],
+    assumptions: ['closeRelationship', 'sharedYears'],
   },
   {
     id: 'celebrate-057',
@@ -289,17 +289,17 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-058',
-    text: 'Who came into your life by way of them?',
+    text: 'Is there someone you would never have met if not for them?',
     assumptions: [],
   },
   {
     id: 'celebrate-059',
-    text: 'What do you know about them from before you were in the picture?',
+    text: 'What were they like when they were little, as far as you know?',
     assumptions: ['sharedYears', 'person'],
   },
   {
     id: 'celebrate-060',
-    text: 'Tell the story of a small disaster that became a favorite.',
+    text: 'Tell about a mix-up with them that became a favorite story.',
     assumptions: ['closeRelationship', 'sharedYears'],
   },
   {
@@ -359,17 +359,17 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-072',
-    text: 'When did you see them be brave?',
+    text: 'What were they bold about, and what made them oddly nervous?',
     assumptions: ['sharedYears'],
   },
   {
     id: 'celebrate-073',
-    text: 'Where were you living when they were part of your days or your thoughts?',
+    text: 'Who were you when your life and theirs overlapped? Sketch that version of you.',
     assumptions: [],
   },
   {
     id: 'celebrate-074',
-    text: 'What were they like behind the wheel, or in the passenger seat?',
+    text: 'How did they behave when they were winning a game, or losing one?',
     assumptions: ['sharedYears', 'person'],
   },
   {
@@ -419,7 +419,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-084',
-    text: 'If you drew them as a shape or a symbol, what would you draw?',
+    text: 'Did you ever buy, make or save something with them in mind? Tell its story.',
     assumptions: [],
   },
   {
@@ -454,7 +454,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-091',
-    text: 'Is there a number, a letter or a day of the week that has become theirs?',
+    text: 'Name a food or drink that comes with a story about them.',
     assumptions: [],
   },
 ];

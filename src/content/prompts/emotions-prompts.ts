@@ -119,8 +119,8 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-024',
-    text: 'Is there something you’re still angry with them about? You can say it plainly.',
-    assumptions: ['sharedYears', 'person'],
+    text: 'Are you angry with them about anything? You can say it plainly here.',
+    assumptions: ['sharedYears'],
   },
   {
     id: 'emotions-025',
@@ -154,7 +154,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-031',
-    text: 'Where does your love for them go on a day like this one?',
+    text: 'Does the urge to check on them still come? Describe how it feels.',
     assumptions: ['closeRelationship'],
   },
   {
@@ -164,7 +164,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-033',
-    text: 'What set off the last wave, and how long did it take to pass?',
+    text: 'When did grief last catch you off guard, and how long did it stay?',
     assumptions: [],
   },
   {
@@ -209,7 +209,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-042',
-    text: 'What are you keeping busy to avoid? Just naming it is enough.',
+    text: 'Is there something you stay busy to avoid? Naming it is enough.',
     assumptions: [],
   },
   {
@@ -234,8 +234,8 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-047',
-    text: 'Whose voice do you hear when you’re hard on yourself? Is it ever theirs?',
-    assumptions: ['sharedYears', 'person'],
+    text: 'When you’re hard on yourself, whose voice does it sound like?',
+    assumptions: [],
   },
   {
     id: 'emotions-048',
@@ -254,7 +254,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-051',
-    text: 'What do you want right now, however unreasonable?',
+    text: 'List your demands for today. They don’t have to be reasonable.',
     assumptions: [],
   },
   {
@@ -274,7 +274,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-055',
-    text: 'What is sitting just underneath your irritation today?',
+    text: 'If you’ve snapped at anyone lately, what was underneath it?',
     assumptions: [],
   },
   {
@@ -289,17 +289,17 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-058',
-    text: 'Do you want company or solitude tonight, or some impossible mix?',
+    text: 'Do you want company or solitude today, or some impossible mix?',
     assumptions: [],
   },
   {
     id: 'emotions-059',
-    text: 'What have you been apologizing for that needs no apology?',
+    text: 'Which feeling do you catch yourself apologizing for?',
     assumptions: [],
   },
   {
     id: 'emotions-060',
-    text: 'How near is the grief right now: next door, in the room or in your lap?',
+    text: 'How near is the grief right now: down the street, at the door or in the room?',
     assumptions: [],
   },
   {
@@ -319,7 +319,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-064',
-    text: '“Today I can’t stand…, and I don’t mind…”',
+    text: '“It sounds minor, but it stung when…”',
     assumptions: [],
   },
   {
@@ -334,7 +334,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-067',
-    text: 'What are you afraid people would think if they saw all of it?',
+    text: 'When you tell people how it’s been, which part do you edit out?',
     assumptions: [],
   },
   {
@@ -369,7 +369,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-074',
-    text: 'How do you feel after an hour of not thinking about it?',
+    text: 'If the loss ever slips your mind for a while, what is it like to remember?',
     assumptions: [],
   },
   {
@@ -404,7 +404,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-081',
-    text: 'If your longing could ask for just one thing today, what would it be?',
+    text: 'Today, do you ache more for something that was or something that would have been?',
     assumptions: ['closeRelationship'],
   },
   {
@@ -419,7 +419,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-084',
-    text: 'Who do you see in the mirror these days? Describe that person gently.',
+    text: 'Is grief ever just boring? Describe the dull part.',
     assumptions: [],
   },
   {
@@ -434,7 +434,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-087',
-    text: 'What would they say if they could see how you’re doing today?',
+    text: 'How would they comfort you today? Use the words they would use.',
     assumptions: ['closeRelationship', 'sharedYears', 'person'],
   },
   {
@@ -449,7 +449,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-090',
-    text: 'What moved through you between breakfast and now?',
+    text: 'Trace your mood from waking up until now. Where did it turn?',
     assumptions: [],
   },
   {

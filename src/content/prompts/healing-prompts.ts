@@ -19,7 +19,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-004',
-    text: 'Look out the nearest window. What is moving?',
+    text: 'Look out the nearest window. What’s going on out there?',
     assumptions: [],
   },
   {
@@ -69,7 +69,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-014',
-    text: 'Who showed up that you didn’t expect?',
+    text: 'Has anyone surprised you by showing up? What did that person do?',
     assumptions: [],
   },
   {
@@ -114,7 +114,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-023',
-    text: 'Is anything growing near you right now? Describe how it’s doing.',
+    text: 'Pick a plant you pass most days. How is it doing?',
     assumptions: [],
   },
   {
@@ -169,7 +169,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-034',
-    text: 'Plan your exit from a gathering that might be too much. What will you say?',
+    text: 'Have a line ready for leaving a gathering early. What will you say?',
     assumptions: [],
   },
   {
@@ -179,7 +179,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-036',
-    text: 'Who or what are you looking after, and what does it give back?',
+    text: 'Name one thing in your home that you’re always a little glad to see.',
     assumptions: [],
   },
   {
@@ -194,7 +194,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-039',
-    text: 'Leave a note for yourself to find on the next hard morning.',
+    text: '“On the next hard morning, I want to remember…”',
     assumptions: [],
   },
   {
@@ -204,7 +204,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-041',
-    text: 'Which corner, drawer or surface would feel good to put in order?',
+    text: 'Which corner, bag or tabletop would feel good to tidy?',
     assumptions: [],
   },
   {
@@ -239,12 +239,12 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-048',
-    text: 'What part of you has come through unchanged?',
+    text: 'Which of your own quirks has come through all this intact?',
     assumptions: [],
   },
   {
     id: 'healing-049',
-    text: 'Find something within reach that feels good to hold. What is it like?',
+    text: 'Find something within reach that has a good texture, and put it into words.',
     assumptions: [],
   },
   {
@@ -264,7 +264,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-053',
-    text: 'Which comfort from childhood still works?',
+    text: 'Is there an old comfort that still works: a book, a snack, a rerun?',
     assumptions: [],
   },
   {
@@ -289,7 +289,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-058',
-    text: 'Who could you call at two in the morning? Who at two in the afternoon?',
+    text: 'Who could you text just “hard day,” with no need to explain?',
     assumptions: [],
   },
   {
@@ -324,7 +324,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-065',
-    text: 'What is your body asking for: food, sleep, warmth, movement or stillness?',
+    text: 'Which would help most right now: food, a nap, a blanket or a stretch?',
     assumptions: [],
   },
   {
@@ -354,7 +354,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-071',
-    text: 'After a hard cry or a long day, what brings you back?',
+    text: 'After a hard cry or a long day, what steadies you?',
     assumptions: [],
   },
   {
@@ -374,7 +374,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-075',
-    text: 'Describe a bird, bug or tree you crossed paths with lately.',
+    text: 'Describe a bird or a bug you crossed paths with lately.',
     assumptions: [],
   },
   {
@@ -399,7 +399,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-080',
-    text: 'Which invitation might you say yes to, if you could leave early?',
+    text: 'What kind of invitation would be easy to say yes to right now?',
     assumptions: [],
   },
   {
@@ -424,7 +424,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-085',
-    text: 'What tells you that the day is over and you can stop?',
+    text: 'Walk through the last half hour before bed. Which bit of it is gentlest?',
     assumptions: [],
   },
   {

@@ -94,7 +94,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-019',
-    text: 'What did you start grieving while they were still here?',
+    text: 'Was there anything you had already begun to grieve while they were here?',
     assumptions: ['sharedYears'],
   },
   {
@@ -119,7 +119,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-024',
-    text: 'What do your hands still remember doing for them?',
+    text: 'Describe an everyday thing you did for them that your hands still remember.',
     assumptions: ['closeRelationship', 'sharedYears'],
   },
   {
@@ -129,7 +129,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-026',
-    text: 'Which future day will be hardest to reach without them?',
+    text: 'Name a day still ahead that you had always pictured them being part of.',
     assumptions: ['closeRelationship'],
   },
   {
@@ -139,7 +139,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-028',
-    text: 'Name one thing you don’t miss. It can stay on this page.',
+    text: 'Is there anything you don’t miss? It can stay on this page.',
     assumptions: ['sharedYears'],
   },
   {
@@ -164,7 +164,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-033',
-    text: 'Who else feels this loss, and how does it show in them?',
+    text: 'Does anyone else feel this loss? How can you tell?',
     assumptions: [],
   },
   {
@@ -204,7 +204,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-041',
-    text: 'Has a plan been quietly dropped since the loss? Give it a few lines here.',
+    text: 'How is it to do ordinary things, like work or errands, with this on your mind?',
     assumptions: [],
   },
   {
@@ -219,7 +219,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-044',
-    text: 'What have you done about their number, their messages or their mail?',
+    text: 'Is their number still in your phone? What is it like to scroll past?',
     assumptions: ['sharedYears', 'person'],
   },
   {
@@ -229,7 +229,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-046',
-    text: 'Who has gone quiet since your loss, and what would you like them to know?',
+    text: 'Has a friend gone quiet since your loss? Write what you’d like that friend to know.',
     assumptions: [],
   },
   {
@@ -239,7 +239,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-048',
-    text: 'Is there something about the goodbye, or the lack of one, that you want on paper?',
+    text: 'A ceremony, a private gesture or nothing at all: how would you want this loss marked?',
     assumptions: [],
   },
   {
@@ -284,7 +284,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-057',
-    text: 'Have you ever thought you glimpsed them since? Where were you?',
+    text: 'Do you ever see them out of the corner of your eye? Where does it happen?',
     assumptions: ['sharedYears'],
   },
   {
@@ -314,12 +314,12 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-063',
-    text: 'How does this season look from inside your loss?',
+    text: 'Describe the season outside. Does it suit your grief or clash with it?',
     assumptions: [],
   },
   {
     id: 'loss-064',
-    text: 'What did you want to give them that you still have to give?',
+    text: 'Was there something you were saving to give them someday?',
     assumptions: ['closeRelationship'],
   },
   {
@@ -364,12 +364,12 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-073',
-    text: 'What became of their things, and how does that sit with you?',
+    text: 'Where are their things now, and how does that sit with you?',
     assumptions: ['sharedYears'],
   },
   {
     id: 'loss-074',
-    text: 'When did the loss last feel unreal, and when did it feel most real?',
+    text: 'Does it feel real today? Say which parts do and which don’t.',
     assumptions: [],
   },
   {
@@ -419,7 +419,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-084',
-    text: 'Where do you feel most like an outsider since the loss?',
+    text: 'Which conversations do you find yourself sitting out now?',
     assumptions: [],
   },
   {
@@ -429,7 +429,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-086',
-    text: 'When you picture them now, where are they and what is around them?',
+    text: 'Where do you like to picture them? Fill in the surroundings.',
     assumptions: ['closeRelationship'],
   },
   {
@@ -444,7 +444,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-089',
-    text: 'What used to seem important and barely registers now?',
+    text: 'List a few things that used to seem important and barely register now.',
     assumptions: [],
   },
   {
