@@ -1,5 +1,6 @@
 export type ErrorCode =
   | 'Cancelled'
+  | 'FileTooLarge'
   | 'NewerSchema'
   | 'NotFound'
   | 'Offline'
