@@ -1,0 +1,183 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+import { listSourceEntries, PROJECT_DIRECTORY } from './project-directory';
+import { version } from '../../package.json';
+
+let outputDirectory;
+
+function readText(relativePath) {
+  return readFileSync(path.join(outputDirectory, relativePath), 'utf8');
+}
+
+function readAndroidXml(relativePath) {
+  return XML.parseXMLAsync(readText(`android/app/src/main/${relativePath}`));
+}
+
+function readPlist(relativePath) {
+  return plist.parse(readText(`ios/Rosemary/${relativePath}`));
+}
+
+// Prebuild writes android/ and ios/ and can edit package.json, so it runs on a copy.
+beforeAll(() => {
+  outputDirectory = mkdtempSync(path.join(tmpdir(), 'rosemary-prebuild-'));
+  for (const { name } of listSourceEntries()) {
+    cpSync(path.join(PROJECT_DIRECTORY, name), path.join(outputDirectory, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(PROJECT_DIRECTORY, 'node_modules'),
+    path.join(outputDirectory, 'node_modules'),
+    'junction',
+  );
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: outputDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+});
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+describe('Android', () => {
+  let manifest;
+
+  function listPermissions({ isRemoved }) {
+    return manifest['uses-permission']
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  }
+
+  beforeAll(async () => {
+    ({ manifest } = await readAndroidXml('AndroidManifest.xml'));
+  });
+
+  it('requests only the permissions in use', () => {
+    expect(listPermissions({ isRemoved: false })).toEqual([
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECORD_AUDIO',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'com.android.vending.BILLING',
+    ]);
+  });
+
+  it('removes the unused permissions that libraries declare', () => {
+    expect(listPermissions({ isRemoved: true })).toEqual([
+      'ACCESS_NOTIFICATION_POLICY',
+      'CAMERA',
+      'FOREGROUND_SERVICE_DATA_SYNC',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'SCHEDULE_EXACT_ALARM',
+      'SYSTEM_ALERT_WINDOW',
+      'USE_FULL_SCREEN_INTENT',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('disables backup and references the backup rules', () => {
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+  });
+
+  it('excludes each data domain from cloud backup and leaves device transfer on', async () => {
+    const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
+
+    expect(await readAndroidXml('res/xml/data_extraction_rules.xml')).toEqual({
+      'data-extraction-rules': {
+        'cloud-backup': [{ exclude: domains.map((domain) => ({ $: { domain, path: '.' } })) }],
+      },
+    });
+  });
+
+  it('disables remote updates', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+    });
+  });
+
+  it("resolves Notifee's core from the extra Maven repository", () => {
+    const { value } = AndroidConfig.Properties.parsePropertiesFile(
+      readText('android/gradle.properties'),
+    ).find(({ key }) => key === 'android.extraMavenRepos');
+    const repositoryDirectory = path.join(outputDirectory, 'android/app', JSON.parse(value)[0].url);
+
+    expect(existsSync(path.join(repositoryDirectory, 'app/notifee/core'))).toBe(true);
+  });
+});
+
+describe('iOS', () => {
+  it('takes its version from package.json', () => {
+    expect(readPlist('Info.plist').CFBundleShortVersionString).toBe(version);
+  });
+
+  it('follows the system appearance', () => {
+    expect(readPlist('Info.plist').UIUserInterfaceStyle).toBe('Automatic');
+  });
+
+  it('registers the URL scheme', () => {
+    expect(readPlist('Info.plist').CFBundleURLTypes[0].CFBundleURLSchemes).toContain('rosemary');
+  });
+
+  it('describes only the permissions in use, with no library default text', () => {
+    const usageEntries = Object.entries(readPlist('Info.plist')).filter(([key]) =>
+      key.endsWith('UsageDescription'),
+    );
+
+    expect(Object.fromEntries(usageEntries)).toEqual({
+      NSFaceIDUsageDescription: expect.stringContaining('open your journal'),
+      NSMicrophoneUsageDescription: expect.stringContaining('record a voice note'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('photos you choose'),
+    });
+  });
+
+  it.each(['UIBackgroundModes', 'UIFileSharingEnabled', 'RCTAsyncStorageExcludeFromBackup'])(
+    'leaves %s at its default',
+    (key) => {
+      expect(readPlist('Info.plist')).not.toHaveProperty(key);
+    },
+  );
+
+  it('declares no tracking and no data collection', () => {
+    expect(readPlist('PrivacyInfo.xcprivacy')).toMatchObject({
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    });
+  });
+
+  it.each([
+    ['NSPrivacyAccessedAPICategoryFileTimestamp', ['C617.1', '3B52.1']],
+    ['NSPrivacyAccessedAPICategoryDiskSpace', ['E174.1']],
+    ['NSPrivacyAccessedAPICategorySystemBootTime', ['35F9.1']],
+    ['NSPrivacyAccessedAPICategoryUserDefaults', ['CA92.1', '1C8F.1']],
+  ])('declares its reasons for %s', (category, expectedReasons) => {
+    expect(readPlist('PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: category,
+      NSPrivacyAccessedAPITypeReasons: expectedReasons,
+    });
+  });
+
+  it('has no iCloud or push entitlement', () => {
+    const entitlementKeys = Object.keys(readPlist('Rosemary.entitlements'));
+
+    expect(entitlementKeys.filter((key) => /icloud|ubiquity|aps-/.test(key))).toEqual([]);
+  });
+
+  it('disables remote updates', () => {
+    expect(readPlist('Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
+  });
+});
