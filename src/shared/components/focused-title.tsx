@@ -1,0 +1,22 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
+
+import { Text, type TextProps } from './text';
+
+/** A heading that takes the screen reader's focus after its container has animated in. */
+export function FocusedTitle(props: TextProps): ReactNode {
+  const viewRef = useRef<View>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (viewRef.current) AccessibilityInfo.sendAccessibilityEvent(viewRef.current, 'focus');
+    }, TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View ref={viewRef} accessible role="heading">
+      <Text variant="title" {...props} />
+    </View>
+  );
+}
