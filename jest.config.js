@@ -1,3 +1,6 @@
+// Worker processes inherit this locale, which the expected dates and times assume.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -27,6 +30,8 @@ function createProject(platform, testMatch) {
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
     ],
+    // Metro resolves this entry too. The CommonJS build captures all of react-native in its worklets.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     modulePathIgnorePatterns: ['<rootDir>/build/'],
   };
 }

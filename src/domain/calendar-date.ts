@@ -32,6 +32,10 @@ export function getDayNumber(date: CalendarDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
+export function isSameYear(first: CalendarDate, second: CalendarDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}
+
 export function getMonthRange(date: CalendarDate): DateRange {
   const day = dayjs.utc(date);
   return {

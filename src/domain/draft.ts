@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { type Entry, entrySchema } from './entry';
 import { timestampSchema } from './local-time';
 import { type MoodLog, type MoodScore, moodScoreSchema } from './mood-log';
+import { createExcerpt } from './search';
+import { isBlank } from './text';
 
 /** An entry that is not saved yet, or unsaved edits to the entry with the same id. */
 export const draftSchema = entrySchema.extend({
@@ -50,6 +52,16 @@ export function hasSameContent(first: Draft, second: Draft): boolean {
     EDITABLE_FIELDS.every((field) => first[field] === second[field]) &&
     first.moodSelection?.score === second.moodSelection?.score
   );
+}
+
+/** A new entry needs a draft once it has text; a saved one, once any field differs. */
+export function hasUnsavedContent(draft: Draft, savedEntry: Entry | null): boolean {
+  if (savedEntry) return !hasSameContent(draft, createDraftFromEntry(savedEntry));
+  return !isBlank(draft.title) || !isBlank(draft.body);
+}
+
+export function getDraftPreview({ title, body }: Draft): string {
+  return createExcerpt(isBlank(title) ? body : title);
 }
 
 /** Returns the entry's mood. A check-in made after `selection` takes precedence over it. */

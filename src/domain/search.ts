@@ -3,6 +3,7 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+export const SEARCH_DEBOUNCE_MS = 200;
 export const EXCERPT_LENGTH = 200;
 const EXCERPT_LEADING_CONTEXT_LENGTH = 30;
 

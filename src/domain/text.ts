@@ -5,9 +5,15 @@ export function countCharacters(text: string): number {
   return text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
 }
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Returns for example "1 entry" or "1,200 entries". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /**
@@ -25,7 +31,7 @@ export function createTextSchema(subject: string, maxLength: number): z.ZodStrin
         if (excessCount <= 0) return;
         context.addIssue({
           code: 'custom',
-          message: `${subject} is ${formatCount(excessCount, 'character')} over the limit of ${maxLength.toLocaleString('en-US')}.`,
+          message: `${subject} is ${formatCount(excessCount, 'character')} over the limit of ${formatNumber(maxLength)}.`,
         });
       })
   );

@@ -29,3 +29,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  default: jest.requireActual('@test/mocks/app-state.mock').appStateMock,
+}));
+
+// The test renderer creates no native views, so they have no handles.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  findNodeHandle: () => 1,
+  sendAccessibilityEvent: jest.fn(),
+}));

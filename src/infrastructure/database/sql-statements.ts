@@ -53,3 +53,9 @@ export function updateRow(
     id,
   ]);
 }
+
+/** Call after a deletion: `secure_delete` does not clear the old page images in the WAL file. */
+export async function truncateWriteAheadLog(executor: SqlExecutor): Promise<void> {
+  // The deletion is already committed, and a later checkpoint completes a failed one.
+  await executor.executeScript('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+
+import type { Runtime } from '@/application/runtime/runtime';
+import { findPrompt } from '@/content/find-prompt';
+import { createDraftFromEntry, createEmptyDraft, type Draft } from '@/domain/draft';
+import type { Entry } from '@/domain/entry';
+import { findEntry } from '@/infrastructure/database/entry-repository';
+import { getCurrentDate, getCurrentTimestamp } from '@/infrastructure/platform/clock';
+import { findDraft } from '@/infrastructure/storage/draft-repository';
+
+import { findVisibleEntry, type UnavailableEntry } from './find-visible-entry';
+
+/** `id` names a draft or a saved entry. Without it, the other fields start a new entry. */
+export type EditorTarget = { id?: string; promptId?: string; lovedOneId?: string };
+
+export interface EditorDocument {
+  status: 'available';
+  initialDraft: Draft;
+  /** `null` for a new entry. */
+  savedEntry: Entry | null;
+}
+
+function createNewDocument(
+  { clock }: Runtime,
+  { promptId, lovedOneId }: EditorTarget,
+): EditorDocument {
+  const initialDraft = createEmptyDraft({
+    id: randomUUID(),
+    createdAt: getCurrentTimestamp(clock),
+    entryDate: getCurrentDate(clock),
+    // Both ids come from a URL.
+    promptId: findPrompt(promptId)?.id ?? null,
+    lovedOneId: z.uuid().safeParse(lovedOneId).data ?? null,
+  });
+  return { status: 'available', initialDraft, savedEntry: null };
+}
+
+export async function loadEditorDocument(
+  runtime: Runtime,
+  target: EditorTarget,
+): Promise<EditorDocument | UnavailableEntry> {
+  if (target.id === undefined) return createNewDocument(runtime, target);
+
+  const draft = await findDraft(runtime.keyValueStore, target.id);
+  if (draft) {
+    return {
+      status: 'available',
+      initialDraft: draft,
+      savedEntry: await findEntry(runtime.database, draft.id),
+    };
+  }
+
+  const result = await findVisibleEntry(runtime, target.id);
+  if (result.status !== 'available') return result;
+  return {
+    status: 'available',
+    initialDraft: createDraftFromEntry(result.entry),
+    savedEntry: result.entry,
+  };
+}

@@ -1,0 +1,45 @@
+import { type ErrorCode, getErrorCode } from '@/domain/app-error';
+import { MAX_EMOTION_COUNT } from '@/domain/mood-log';
+
+export interface ErrorMessage {
+  title: string;
+  message: string;
+}
+
+export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
+  Cancelled: { title: 'That was canceled', message: 'Nothing has changed. You can try again.' },
+  FileTooLarge: { title: 'That file is too large', message: 'Choose a smaller one.' },
+  NewerSchema: {
+    title: 'Rosemary needs an update',
+    message:
+      'Your journal was last opened with a newer version. It is safe, and will open once you update the app.',
+  },
+  NotFound: { title: 'This is no longer here', message: 'It may have been deleted.' },
+  Offline: { title: 'You’re offline', message: 'Check your connection and try again.' },
+  PermissionDenied: {
+    title: 'Rosemary needs your permission',
+    message: 'You can allow it in your phone’s settings.',
+  },
+  PremiumRequired: {
+    title: 'This is part of Premium',
+    message: 'Everything you have already kept is safe.',
+  },
+  QuotaExceeded: {
+    title: 'No free entries left this month',
+    message: 'You can still write. Your words will be kept as a draft.',
+  },
+  StorageFull: {
+    title: 'Not enough space',
+    message: 'Free up some room on your phone, then try again.',
+  },
+  TooManyEmotions: {
+    title: `Up to ${MAX_EMOTION_COUNT} feelings a day`,
+    message: 'Unselect one to choose another.',
+  },
+  Unknown: { title: 'That didn’t work', message: 'Nothing has been lost. Please try again.' },
+};
+
+/** Returns the words that the writer sees for `error`. */
+export function getErrorMessage(error: unknown): ErrorMessage {
+  return ERROR_MESSAGES[getErrorCode(error)];
+}

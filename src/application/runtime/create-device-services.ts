@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createDeviceBillingService } from '@/infrastructure/billing/device-billing-service';
+import { openDeviceSqlConnection } from '@/infrastructure/database/device-sql-connection';
+import type { SqlConnection } from '@/infrastructure/database/sql-database';
+import { createDeviceDocumentPicker } from '@/infrastructure/files/device-document-picker';
+import { createDeviceFileExporter } from '@/infrastructure/files/device-file-exporter';
+import { createDeviceFileSystem } from '@/infrastructure/files/device-file-system';
+import type { FileSystem } from '@/infrastructure/files/file-system';
+import { getJournalDirectoryUri } from '@/infrastructure/files/media-files';
+import { excludeFromCloudBackup } from '@/infrastructure/platform/device-backup-exclusion';
+import { createDeviceClock } from '@/infrastructure/platform/device-clock';
+import { DeviceDateTimePicker } from '@/infrastructure/platform/device-date-time-picker';
+import { createDeviceNetworkMonitor } from '@/infrastructure/platform/device-network-monitor';
+
+import type { Services } from './services';
+
+/** Runs at each launch and after an erase, so the directory is excluded before it holds data. */
+async function openJournalDatabase(fileSystem: FileSystem): Promise<SqlConnection> {
+  const directoryUri = getJournalDirectoryUri(fileSystem);
+  await fileSystem.createDirectory(directoryUri);
+  await excludeFromCloudBackup(directoryUri);
+  return openDeviceSqlConnection(directoryUri);
+}
+
+export function createDeviceServices(): Services {
+  const clock = createDeviceClock();
+  const fileSystem = createDeviceFileSystem();
+  return {
+    billing: createDeviceBillingService(clock),
+    clock,
+    DateTimePicker: DeviceDateTimePicker,
+    documentPicker: createDeviceDocumentPicker(),
+    fileExporter: createDeviceFileExporter(),
+    fileSystem,
+    keyValueStore: AsyncStorage,
+    networkMonitor: createDeviceNetworkMonitor(),
+    openSqlConnection: () => openJournalDatabase(fileSystem),
+  };
+}

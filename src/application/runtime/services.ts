@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import type { BillingService } from '@/infrastructure/billing/billing-service';
+import type { SqlConnection } from '@/infrastructure/database/sql-database';
+import type { DocumentPicker } from '@/infrastructure/files/document-picker';
+import type { FileExporter } from '@/infrastructure/files/file-exporter';
+import type { FileSystem } from '@/infrastructure/files/file-system';
+import type { Clock } from '@/infrastructure/platform/clock';
+import type { DateTimePickerProps } from '@/infrastructure/platform/date-time-picker';
+import type { NetworkMonitor } from '@/infrastructure/platform/network-monitor';
+import type { KeyValueStore } from '@/infrastructure/storage/key-value-store';
+
+/** Everything that differs between a phone, the preview and a test. */
+export interface Services {
+  billing: BillingService;
+  clock: Clock;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  documentPicker: DocumentPicker;
+  fileExporter: FileExporter;
+  fileSystem: FileSystem;
+  keyValueStore: KeyValueStore;
+  networkMonitor: NetworkMonitor;
+  openSqlConnection: () => Promise<SqlConnection>;
+}

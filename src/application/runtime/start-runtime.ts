@@ -1,0 +1,42 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createDateStore } from '@/application/date/date-store';
+import { loadEntitlementStore } from '@/application/plan/entitlement-store';
+import { loadSettingsStore } from '@/application/settings/settings-store';
+import { initializeDatabase } from '@/infrastructure/database/initialize-database';
+
+import type { Runtime } from './runtime';
+import type { Services } from './services';
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // A failed read throws to the error boundary, so that it never looks like an empty journal.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, throwOnError: true },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Rejects if any read fails. The database opens last, so a failed read is followed by no write. */
+export async function startRuntime(services: Services, restartApp: () => void): Promise<Runtime> {
+  const [settingsStore, entitlementStore] = await Promise.all([
+    loadSettingsStore(services.keyValueStore),
+    loadEntitlementStore(services),
+  ]);
+  const database = await initializeDatabase(await services.openSqlConnection());
+  return {
+    ...services,
+    database,
+    dateStore: createDateStore(services.clock),
+    entitlementStore,
+    queryClient: createQueryClient(),
+    settingsStore,
+    restartApp,
+  };
+}
+
+export async function stopRuntime({ database, queryClient }: Runtime): Promise<void> {
+  await database.closeConnection();
+  queryClient.clear();
+}

@@ -1,0 +1,7 @@
+import type { Prompt } from '@/domain/prompt';
+
+import { DAILY_PROMPTS } from './daily-prompts';
+
+export function findPrompt(id: string | null | undefined): Prompt | undefined {
+  return DAILY_PROMPTS.find((prompt) => prompt.id === id);
+}

@@ -1,0 +1,28 @@
+import { FakeBillingService } from '@dev/billing.fake';
+import { FakeNetworkMonitor } from '@dev/network-monitor.fake';
+import { FakeClock } from '@test/fakes/clock.fake';
+import { FakeDateTimePicker } from '@test/fakes/date-time-picker.fake';
+import { FakeDocumentPicker } from '@test/fakes/document-picker.fake';
+import { FakeFileExporter } from '@test/fakes/file-exporter.fake';
+import { FakeFileSystem } from '@test/fakes/file-system.fake';
+import { FakeKeyValueStore } from '@test/fakes/key-value-store.fake';
+import { createMemoryConnection } from '@test/fakes/sql-connection.fake';
+
+/** The services of a fresh install. `sqlConnection` gives a test direct access to the database. */
+export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {}) {
+  const clock = new FakeClock(now, timeZone);
+  const fileSystem = new FakeFileSystem();
+  const sqlConnection = createMemoryConnection();
+  return {
+    billing: new FakeBillingService(clock, billingMode),
+    clock,
+    DateTimePicker: FakeDateTimePicker,
+    documentPicker: new FakeDocumentPicker(fileSystem),
+    fileExporter: new FakeFileExporter(fileSystem),
+    fileSystem,
+    keyValueStore: new FakeKeyValueStore(),
+    networkMonitor: new FakeNetworkMonitor(billingMode !== 'offline'),
+    openSqlConnection: async () => sqlConnection,
+    sqlConnection,
+  };
+}
