@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { type Control, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/application/errors/error-messages';
+import type { Draft } from '@/domain/draft';
+import { Button } from '@/shared/components/button';
+import { Notice } from '@/shared/components/notice';
+import { WrappingRow } from '@/shared/components/wrapping-row';
+import { SPACING } from '@/shared/theme/metrics';
+
+interface EditorNoticeProps {
+  control: Control<Draft>;
+  writeError: unknown;
+  onCopy: () => void;
+  onRetry: () => void;
+}
+
+/** Explains a failed write or an invalid field, outside the scroll view so that it stays visible. */
+export function EditorNotice({
+  control,
+  writeError,
+  onCopy,
+  onRetry,
+}: EditorNoticeProps): ReactNode {
+  const { errors } = useFormState({ control });
+  const validationMessage = errors.title?.message ?? errors.body?.message;
+  if (writeError === null && validationMessage === undefined) return null;
+  return (
+    <View style={styles.container}>
+      {validationMessage !== undefined && <Notice title={validationMessage} />}
+      {writeError !== null && (
+        <Notice tone="danger" {...getErrorMessage(writeError)}>
+          <WrappingRow>
+            <Button label="Copy" tone="neutral" isCompact onPress={onCopy} />
+            <Button label="Try again" tone="neutral" isCompact onPress={onRetry} />
+          </WrappingRow>
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+});

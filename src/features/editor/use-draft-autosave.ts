@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { DraftWriter } from '@/application/entries/draft-writer';
+import type { EditorDocument } from '@/application/entries/load-editor-document';
+import { type Draft, hasSameContent, hasUnsavedContent } from '@/domain/draft';
+import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
+
+const AUTOSAVE_INTERVAL_MS = 5_000;
+
+/** `empty`: nothing needs a draft. `dirty`: the form differs from what is stored. */
+export type DraftStatus = 'empty' | 'dirty' | 'stored';
+
+export interface DraftAutosave {
+  status: DraftStatus;
+  /** The failure of the latest write, or `null`. */
+  error: unknown;
+  /** Stores the form's values now. Resolves to whether that succeeded. */
+  flushDraft: () => Promise<boolean>;
+}
+
+/** Stores the draft periodically, when the app stops being active, and on unmount. */
+export function useDraftAutosave(
+  { getValues, subscribe }: UseFormReturn<Draft>,
+  writer: DraftWriter,
+  { initialDraft, savedEntry }: EditorDocument,
+): DraftAutosave {
+  const getStoredStatus = (draft: Draft): DraftStatus =>
+    hasUnsavedContent(draft, savedEntry) ? 'stored' : 'empty';
+  const [status, setStatus] = useState(() => getStoredStatus(initialDraft));
+  const [error, setError] = useState<unknown>(null);
+
+  async function flushDraft(): Promise<boolean> {
+    const draft = getValues();
+    try {
+      await writer.storeDraft(draft);
+    } catch (writeError) {
+      setError(writeError);
+      return false;
+    }
+    setError(null);
+    // Text that was typed during the write keeps the status dirty.
+    if (hasSameContent(draft, getValues())) setStatus(getStoredStatus(draft));
+    return true;
+  }
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setStatus('dirty') }),
+    [subscribe],
+  );
+
+  const handleAutosave = useEffectEvent(() => void flushDraft());
+  useEffect(() => {
+    const timer = setInterval(() => handleAutosave(), AUTOSAVE_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      handleAutosave();
+    };
+  }, []);
+
+  useAppStateListener((appState) => {
+    if (appState !== 'active') void flushDraft();
+  });
+
+  return { status, error, flushDraft };
+}

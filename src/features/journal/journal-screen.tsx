@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from 'react';
+
+import { useDrafts } from '@/application/entries/use-drafts';
+import { parseSearchTerms } from '@/domain/search';
+import { openEditor } from '@/features/editor/open-editor';
+import { Button } from '@/shared/components/button';
+import { EmptyState } from '@/shared/components/empty-state';
+import { Screen, ScreenFrame } from '@/shared/components/screen';
+
+import { DraftCard } from './draft-card';
+import { HiddenEntriesRow } from './hidden-entries-row';
+import { EMPTY_JOURNAL_FILTER, JournalFilters } from './journal-filters';
+import { JournalHeader } from './journal-header';
+import { SearchField } from './search-field';
+import { TimelineList } from './timeline-list';
+import { useTimeline } from './use-timeline';
+
+export function JournalScreen(): ReactNode {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
+  const searchTerms = parseSearchTerms(query);
+  const timeline = useTimeline({ ...filter, searchTerms });
+  const drafts = useDrafts();
+
+  const hasFilter = Object.values(filter).some((value) => value !== null);
+  const hasCriteria = hasFilter || searchTerms.length > 0;
+  const hasNoEntries = !timeline.isLoading && timeline.entries.length === 0;
+
+  if (!drafts) return <ScreenFrame header={<JournalHeader />} />;
+
+  if (hasNoEntries && !hasCriteria && drafts.length === 0) {
+    return (
+      <Screen header={<JournalHeader />}>
+        <EmptyState title="Your words will live here" message="One line is enough.">
+          <Button label="Write" icon="edit" onPress={openEditor} />
+        </EmptyState>
+        <HiddenEntriesRow />
+      </Screen>
+    );
+  }
+
+  const noMatchState = (
+    <EmptyState
+      icon="search"
+      title="Nothing matches"
+      message={hasFilter ? 'Try with fewer filters.' : 'Try another word, or just part of one.'}
+    >
+      {hasFilter && (
+        <Button
+          label="Clear filters"
+          tone="accent"
+          onPress={() => setFilter(EMPTY_JOURNAL_FILTER)}
+        />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <ScreenFrame header={<JournalHeader />}>
+      <SearchField onSearch={setQuery} />
+      <JournalFilters filter={filter} onChange={setFilter} />
+      <TimelineList
+        timeline={timeline}
+        searchTerms={searchTerms}
+        ListHeaderComponent={
+          <>{!hasCriteria && drafts.map((draft) => <DraftCard key={draft.id} draft={draft} />)}</>
+        }
+        ListEmptyComponent={hasNoEntries && hasCriteria ? noMatchState : null}
+        ListFooterComponent={HiddenEntriesRow}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useCurrentDate } from '@/application/date/use-current-date';
+import { useTodayPrompt } from '@/application/prompts/use-today-prompt';
+import { openEditor } from '@/features/editor/open-editor';
+import { MoodCheckIn } from '@/features/mood/mood-check-in';
+import { ListRow } from '@/shared/components/list-row';
+import { RowGroup } from '@/shared/components/row-group';
+import { Screen } from '@/shared/components/screen';
+import { TabHeader } from '@/shared/components/tab-header';
+import { formatDate } from '@/shared/format/date-format';
+
+import { LatestDraftRow } from './latest-draft-row';
+import { PromptCard } from './prompt-card';
+import { QuotaBanner } from './quota-banner';
+
+export function TodayScreen(): ReactNode {
+  const currentDate = useCurrentDate();
+  const todayPrompt = useTodayPrompt();
+  const header = <TabHeader eyebrow={formatDate(currentDate, 'weekdayDayMonth')} title="Today" />;
+
+  // The prompt's length sets the position of everything below it.
+  if (!todayPrompt) return <Screen header={header} />;
+  return (
+    <Screen header={header}>
+      <PromptCard {...todayPrompt} />
+      <MoodCheckIn date={currentDate} title="How is today feeling?" />
+      <RowGroup>
+        <LatestDraftRow />
+        <ListRow icon="note" label="Write without a prompt" onPress={openEditor} />
+      </RowGroup>
+      <QuotaBanner />
+    </Screen>
+  );
+}
