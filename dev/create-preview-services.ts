@@ -1,0 +1,33 @@
+import type { Services } from '@/application/runtime/services';
+import type { Clock } from '@/infrastructure/platform/clock';
+
+import { FakeNetworkMonitor } from './network-monitor.fake';
+import type { PreviewParameters } from './preview-parameters';
+import { BrowserBillingService } from './stand-ins/browser-billing-service';
+import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
+import { createBrowserDocumentPicker } from './stand-ins/browser-document-picker';
+import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
+import { createBrowserFileSystem } from './stand-ins/browser-file-system';
+import { createBrowserKeyValueStore, openBrowserSqlConnection } from './stand-ins/browser-storage';
+
+const clock: Clock = {
+  getEpochMs: () => Date.now(),
+  getMonotonicMs: () => performance.now(),
+  getUtcOffsetMinutes: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
+};
+
+export async function createPreviewServices(parameters: PreviewParameters): Promise<Services> {
+  const isStorageFull = parameters.storage === 'full';
+  const fileSystem = await createBrowserFileSystem({ isStorageFull });
+  return {
+    billing: new BrowserBillingService(clock, parameters.billing),
+    clock,
+    DateTimePicker: BrowserDateTimePicker,
+    documentPicker: createBrowserDocumentPicker(fileSystem),
+    fileExporter: createBrowserFileExporter(fileSystem),
+    fileSystem,
+    keyValueStore: createBrowserKeyValueStore(isStorageFull),
+    networkMonitor: new FakeNetworkMonitor(parameters.billing !== 'offline'),
+    openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
+  };
+}
