@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { useTodayPrompt } from '@/application/prompts/use-today-prompt';
 import { openEditor } from '@/features/editor/open-editor';
 import { MoodCheckIn } from '@/features/mood/mood-check-in';
+import { IconButton } from '@/shared/components/icon-button';
 import { ListRow } from '@/shared/components/list-row';
 import { RowGroup } from '@/shared/components/row-group';
 import { Screen } from '@/shared/components/screen';
@@ -17,7 +19,11 @@ import { QuotaBanner } from './quota-banner';
 export function TodayScreen(): ReactNode {
   const currentDate = useCurrentDate();
   const todayPrompt = useTodayPrompt();
-  const header = <TabHeader eyebrow={formatDate(currentDate, 'weekdayDayMonth')} title="Today" />;
+  const header = (
+    <TabHeader eyebrow={formatDate(currentDate, 'weekdayDayMonth')} title="Today">
+      <IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
+    </TabHeader>
+  );
 
   // The prompt's length sets the position of everything below it.
   if (!todayPrompt) return <Screen header={header} />;

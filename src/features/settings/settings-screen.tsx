@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/shared/components/screen';
+import { ScreenHeader } from '@/shared/components/screen-header';
+
+export function SettingsScreen(): ReactNode {
+  return <Screen header={<ScreenHeader title="Settings" />}></Screen>;
+}
