@@ -48,3 +48,17 @@ export function getMonthRange(date: CalendarDate): DateRange {
 export function getTrailingRange(endDate: CalendarDate, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return getDayNumber(endDate) - getDayNumber(startDate) + 1;
+}
+
+export function listDates(range: DateRange): CalendarDate[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+}
+
+/** Returns the date in `range` that is nearest to `date`. */
+export function clampDate(date: CalendarDate, { startDate, endDate }: DateRange): CalendarDate {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
+}

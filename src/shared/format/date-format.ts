@@ -1,6 +1,7 @@
 const FORMAT_OPTIONS = {
   weekday: { weekday: 'long' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   shortMonthYear: { month: 'short', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'long' },
@@ -15,6 +16,7 @@ const FORMAT_OPTIONS = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatName = keyof typeof FORMAT_OPTIONS;
+export type DateFormatName = Exclude<FormatName, 'time'>;
 
 // Constructing a formatter is slow on Hermes.
 const formatters: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
@@ -28,11 +30,21 @@ function getFormatter(name: FormatName): Intl.DateTimeFormat {
 }
 
 /** Formats a `YYYY-MM-DD` date in the phone's locale. */
-export function formatDate(date: string, formatName: Exclude<FormatName, 'time'>): string {
+export function formatDate(date: string, formatName: DateFormatName): string {
   return getFormatter(formatName).format(Date.parse(date));
 }
 
 /** Formats an `HH:mm` time in the phone's locale. */
 export function formatTime(time: string): string {
   return getFormatter('time').format(Date.parse(`2000-01-01T${time}:00Z`));
+}
+
+/** Formats an inclusive range as "start – end", or as one date if both ends format alike. */
+export function formatDateRange(
+  { startDate, endDate }: { startDate: string; endDate: string },
+  formatName: DateFormatName,
+): string {
+  const startText = formatDate(startDate, formatName);
+  const endText = formatDate(endDate, formatName);
+  return startText === endText ? startText : `${startText} – ${endText}`;
 }
