@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema } from './calendar-date';
+import { type CalendarDate, calendarDateSchema } from './calendar-date';
 import { mediaPathSchema } from './media-path';
 import { createTextSchema } from './text';
 
@@ -24,3 +24,22 @@ export const lovedOneSchema = z
   });
 
 export type LovedOne = z.infer<typeof lovedOneSchema>;
+
+/** The rules for saving. A stored record is exempt from them, since the clock can move backward. */
+export function createLovedOneInputSchema(currentDate: CalendarDate): typeof lovedOneSchema {
+  return lovedOneSchema.superRefine((lovedOne, context) => {
+    for (const fieldName of ['birthDate', 'deathDate'] as const) {
+      const date = lovedOne[fieldName];
+      if (date === null || date <= currentDate) continue;
+      context.addIssue({
+        code: 'custom',
+        path: [fieldName],
+        message: 'This date is in the future.',
+      });
+    }
+  });
+}
+
+export function createEmptyLovedOne(id: string): LovedOne {
+  return { id, name: '', relationship: '', birthDate: null, deathDate: null, coverPhotoPath: null };
+}

@@ -25,3 +25,12 @@ export const memoryItemSchema = z
   });
 
 export type MemoryItem = z.infer<typeof memoryItemSchema>;
+export type MemoryKind = MemoryItem['kind'];
+
+/** Where a memory is listed: in an album, or on the loved one's page when `albumId` is null. */
+export const memoryLocationSchema = z.object({
+  lovedOneId: z.uuid(),
+  albumId: z.uuid().nullable(),
+});
+
+export type MemoryLocation = z.infer<typeof memoryLocationSchema>;

@@ -1,7 +1,7 @@
 import type { LovedOne } from '@/domain/loved-one';
 
 import type { SqlExecutor } from './sql-database';
-import { type IdentifiedRow, insertRows, queryFirstRow } from './sql-statements';
+import { type IdentifiedRow, insertRows, queryFirstRow, updateRow } from './sql-statements';
 
 const LOVED_ONE_COLUMNS = `id, name, relationship, birth_date AS birthDate,
   death_date AS deathDate, cover_photo_path AS coverPhotoPath`;
@@ -31,4 +31,25 @@ export function insertLovedOnes(
   lovedOnes: readonly LovedOne[],
 ): Promise<void> {
   return insertRows(executor, 'loved_ones', lovedOnes.map(serializeLovedOne));
+}
+
+export function updateLovedOne(executor: SqlExecutor, lovedOne: LovedOne): Promise<void> {
+  return updateRow(executor, 'loved_ones', serializeLovedOne(lovedOne));
+}
+
+/** Cascades to albums and memory items, and unlinks entries. */
+export function deleteLovedOne(executor: SqlExecutor, id: string): Promise<void> {
+  return executor.runStatement('DELETE FROM loved_ones WHERE id = ?', [id]);
+}
+
+export interface LovedOneSummary extends LovedOne {
+  memoryCount: number;
+}
+
+export function listLovedOneSummaries(executor: SqlExecutor): Promise<LovedOneSummary[]> {
+  return executor.queryRows(
+    `SELECT ${LOVED_ONE_COLUMNS},
+       (SELECT count(*) FROM memory_items WHERE loved_one_id = loved_ones.id) AS memoryCount
+     FROM loved_ones ORDER BY rowid`,
+  );
 }
