@@ -8,6 +8,7 @@ import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
 import { createBrowserDocumentPicker } from './stand-ins/browser-document-picker';
 import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
 import { createBrowserFileSystem } from './stand-ins/browser-file-system';
+import { createBrowserPdfExporter } from './stand-ins/browser-pdf-exporter';
 import { createBrowserKeyValueStore, openBrowserSqlConnection } from './stand-ins/browser-storage';
 
 const clock: Clock = {
@@ -29,5 +30,6 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     keyValueStore: createBrowserKeyValueStore(isStorageFull),
     networkMonitor: new FakeNetworkMonitor(parameters.billing !== 'offline'),
     openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
+    pdfExporter: createBrowserPdfExporter(fileSystem),
   };
 }

@@ -6,6 +6,7 @@ import { FakeDocumentPicker } from '@test/fakes/document-picker.fake';
 import { FakeFileExporter } from '@test/fakes/file-exporter.fake';
 import { FakeFileSystem } from '@test/fakes/file-system.fake';
 import { FakeKeyValueStore } from '@test/fakes/key-value-store.fake';
+import { FakePdfExporter } from '@test/fakes/pdf-exporter.fake';
 import { createMemoryConnection } from '@test/fakes/sql-connection.fake';
 
 /** The services of a fresh install. `sqlConnection` gives a test direct access to the database. */
@@ -23,6 +24,7 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {
     keyValueStore: new FakeKeyValueStore(),
     networkMonitor: new FakeNetworkMonitor(billingMode !== 'offline'),
     openSqlConnection: async () => sqlConnection,
+    pdfExporter: new FakePdfExporter(fileSystem),
     sqlConnection,
   };
 }

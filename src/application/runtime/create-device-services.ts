@@ -8,6 +8,7 @@ import { createDeviceFileExporter } from '@/infrastructure/files/device-file-exp
 import { createDeviceFileSystem } from '@/infrastructure/files/device-file-system';
 import type { FileSystem } from '@/infrastructure/files/file-system';
 import { getJournalDirectoryUri } from '@/infrastructure/files/media-files';
+import { createDevicePdfExporter } from '@/infrastructure/pdf/device-pdf-exporter';
 import { excludeFromCloudBackup } from '@/infrastructure/platform/device-backup-exclusion';
 import { createDeviceClock } from '@/infrastructure/platform/device-clock';
 import { DeviceDateTimePicker } from '@/infrastructure/platform/device-date-time-picker';
@@ -36,5 +37,6 @@ export function createDeviceServices(): Services {
     keyValueStore: AsyncStorage,
     networkMonitor: createDeviceNetworkMonitor(),
     openSqlConnection: () => openJournalDatabase(fileSystem),
+    pdfExporter: createDevicePdfExporter(),
   };
 }

@@ -8,6 +8,7 @@ import type { FileSystem } from '@/infrastructure/files/file-system';
 import type { Clock } from '@/infrastructure/platform/clock';
 import type { DateTimePickerProps } from '@/infrastructure/platform/date-time-picker';
 import type { NetworkMonitor } from '@/infrastructure/platform/network-monitor';
+import type { PdfExporter } from '@/infrastructure/pdf/pdf-exporter';
 import type { KeyValueStore } from '@/infrastructure/storage/key-value-store';
 
 /** Everything that differs between a phone, the preview and a test. */
@@ -21,4 +22,5 @@ export interface Services {
   keyValueStore: KeyValueStore;
   networkMonitor: NetworkMonitor;
   openSqlConnection: () => Promise<SqlConnection>;
+  pdfExporter: PdfExporter;
 }
