@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { type CalendarDate, calendarDateSchema } from './calendar-date';
+
+export const datedPromptSchema = z.object({ date: calendarDateSchema, text: z.string() });
+
+export type DatedPrompt = z.infer<typeof datedPromptSchema>;
+
+export interface WidgetPrompts {
+  /** The text for the date of the last write, or `null` before the first write. */
+  prompt: string | null;
+  upcomingPrompts: readonly DatedPrompt[];
+}
+
+/**
+ * Returns the text that the widget shows on `date`, or `null` if none is stored for it.
+ * targets/prompt-widget/StoredPrompts.swift applies the same rule.
+ */
+export function findWidgetText(
+  { prompt, upcomingPrompts }: WidgetPrompts,
+  date: CalendarDate,
+): string | null {
+  const [firstUpcomingPrompt] = upcomingPrompts;
+  if (!firstUpcomingPrompt || date < firstUpcomingPrompt.date) return prompt;
+  return upcomingPrompts.find((upcomingPrompt) => upcomingPrompt.date === date)?.text ?? null;
+}

@@ -1,0 +1,103 @@
+// The library calls these components as plain functions, so the React Compiler must skip them.
+'use no memo';
+
+import type { JSX } from 'react';
+import {
+  FlexWidget,
+  type HexColor,
+  OverlapWidget,
+  SvgWidget,
+  TextWidget,
+  type WidgetInfo,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
+
+import { SPRIG_HEIGHT, SPRIG_WIDTH } from '@/shared/illustrations/sprig-paths';
+import { type ColorName, COLORS, type ColorScheme } from '@/shared/theme/colors';
+import { RADIUS, SPACING } from '@/shared/theme/metrics';
+
+import { createSprigSvg } from './sprig-svg';
+
+const FALLBACK_TEXT = 'Open Rosemary for today’s prompt.';
+const TODAY_URL = 'rosemary:///';
+
+/** Below this width or height, the prompt takes the label's space. */
+const MIN_LABELED_SIZE_DP = 140;
+const FULL_SIZE = { width: 'match_parent', height: 'match_parent' } as const;
+
+type WidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
+
+interface PromptWidgetProps {
+  text: string;
+  size: WidgetSize;
+  colorScheme: ColorScheme;
+}
+
+function PromptWidget({ text, size, colorScheme }: PromptWidgetProps): JSX.Element {
+  const getColor = (name: ColorName): HexColor => COLORS[colorScheme][name] as HexColor;
+  const hasLabel = Math.min(size.width, size.height) >= MIN_LABELED_SIZE_DP;
+  const sprigHeight = Math.min(size.height, SPRIG_HEIGHT);
+  return (
+    <OverlapWidget
+      accessibilityLabel={text}
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: TODAY_URL }}
+      style={{
+        ...FULL_SIZE,
+        overflow: 'hidden',
+        borderRadius: RADIUS.hero,
+        backgroundColor: getColor('hero'),
+      }}
+    >
+      <FlexWidget style={{ ...FULL_SIZE, alignItems: 'flex-end', justifyContent: 'flex-end' }}>
+        <SvgWidget
+          svg={createSprigSvg(getColor('onHero'))}
+          style={{
+            width: Math.round((sprigHeight * SPRIG_WIDTH) / SPRIG_HEIGHT),
+            height: sprigHeight,
+          }}
+        />
+      </FlexWidget>
+      <FlexWidget style={{ ...FULL_SIZE, alignItems: 'flex-end', paddingRight: SPACING.xl }}>
+        <FlexWidget style={{ width: 48, height: 4, backgroundColor: getColor('highlight') }} />
+      </FlexWidget>
+      <FlexWidget style={{ ...FULL_SIZE, padding: hasLabel ? SPACING.lg : SPACING.md }}>
+        {hasLabel && (
+          <TextWidget
+            text="ROSEMARY"
+            allowFontScaling={false}
+            style={{
+              marginBottom: SPACING.sm,
+              fontFamily: 'DMMono_400Regular',
+              fontSize: 12,
+              letterSpacing: 1.3,
+              color: getColor('onHeroMuted'),
+            }}
+          />
+        )}
+        <TextWidget
+          text={text}
+          style={{
+            ...FULL_SIZE,
+            fontFamily: 'Newsreader_400Regular',
+            fontSize: 24,
+            adjustsFontSizeToFit: true,
+            color: getColor('onHero'),
+          }}
+        />
+      </FlexWidget>
+    </OverlapWidget>
+  );
+}
+
+/** `promptText` is `null` before the first launch and after the last stored date. */
+export function renderPromptWidget(
+  promptText: string | null,
+  size: WidgetSize,
+): WidgetRepresentation {
+  const text = promptText ?? FALLBACK_TEXT;
+  return {
+    light: <PromptWidget text={text} size={size} colorScheme="light" />,
+    dark: <PromptWidget text={text} size={size} colorScheme="dark" />,
+  };
+}
