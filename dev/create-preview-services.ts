@@ -10,6 +10,7 @@ import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
 import { createBrowserFileSystem } from './stand-ins/browser-file-system';
 import { createBrowserPdfExporter } from './stand-ins/browser-pdf-exporter';
 import { createBrowserKeyValueStore, openBrowserSqlConnection } from './stand-ins/browser-storage';
+import { createBrowserWidgetStore } from './stand-ins/browser-widget-store';
 
 const clock: Clock = {
   getEpochMs: () => Date.now(),
@@ -31,5 +32,6 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     networkMonitor: new FakeNetworkMonitor(parameters.billing !== 'offline'),
     openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
     pdfExporter: createBrowserPdfExporter(fileSystem),
+    widgetStore: createBrowserWidgetStore(),
   };
 }

@@ -8,6 +8,7 @@ import { FakeFileSystem } from '@test/fakes/file-system.fake';
 import { FakeKeyValueStore } from '@test/fakes/key-value-store.fake';
 import { FakePdfExporter } from '@test/fakes/pdf-exporter.fake';
 import { createMemoryConnection } from '@test/fakes/sql-connection.fake';
+import { FakeWidgetStore } from '@test/fakes/widget-store.fake';
 
 /** The services of a fresh install. `sqlConnection` gives a test direct access to the database. */
 export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {}) {
@@ -26,5 +27,6 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {
     openSqlConnection: async () => sqlConnection,
     pdfExporter: new FakePdfExporter(fileSystem),
     sqlConnection,
+    widgetStore: new FakeWidgetStore(),
   };
 }

@@ -57,3 +57,16 @@ export function createLovedOne(fields = {}) {
     ...fields,
   };
 }
+
+/** By default, every day before `currentDay` is completed. */
+export function createProgramProgress({ currentDay = 1, ...fields } = {}) {
+  return {
+    programId: 'left-unsaid',
+    startedOn: '2027-03-01',
+    currentDay,
+    completedDays: Array.from({ length: currentDay - 1 }, (_, index) => index + 1),
+    status: 'active',
+    lastAnsweredOn: null,
+    ...fields,
+  };
+}

@@ -4,6 +4,7 @@ import { insertEntries } from '@/infrastructure/database/entry-repository';
 import { initializeDatabase } from '@/infrastructure/database/initialize-database';
 import { insertLovedOnes } from '@/infrastructure/database/loved-one-repository';
 import { insertMoodLogs } from '@/infrastructure/database/mood-log-repository';
+import { upsertProgramProgress } from '@/infrastructure/database/program-progress-repository';
 import { writeDraft } from '@/infrastructure/storage/draft-repository';
 import { writeCachedEntitlement } from '@/infrastructure/storage/entitlement-cache';
 import { writeSettings } from '@/infrastructure/storage/settings-repository';
@@ -17,6 +18,7 @@ export async function createSeededServices({
   moodLogs = [],
   entries = [],
   drafts = [],
+  programProgress = [],
   ...options
 } = {}) {
   const services = createFakeServices(options);
@@ -25,6 +27,7 @@ export async function createSeededServices({
   await insertLovedOnes(database, lovedOnes);
   await insertMoodLogs(database, moodLogs);
   await insertEntries(database, entries);
+  for (const progress of programProgress) await upsertProgramProgress(database, progress);
   for (const draft of drafts) await writeDraft(keyValueStore, draft);
   await writeSettings(keyValueStore, {
     ...DEFAULT_SETTINGS,

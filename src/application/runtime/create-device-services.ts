@@ -13,6 +13,7 @@ import { excludeFromCloudBackup } from '@/infrastructure/platform/device-backup-
 import { createDeviceClock } from '@/infrastructure/platform/device-clock';
 import { DeviceDateTimePicker } from '@/infrastructure/platform/device-date-time-picker';
 import { createDeviceNetworkMonitor } from '@/infrastructure/platform/device-network-monitor';
+import { createDeviceWidgetStore } from '@/infrastructure/widget/device-widget-store';
 
 import type { Services } from './services';
 
@@ -38,5 +39,6 @@ export function createDeviceServices(): Services {
     networkMonitor: createDeviceNetworkMonitor(),
     openSqlConnection: () => openJournalDatabase(fileSystem),
     pdfExporter: createDevicePdfExporter(),
+    widgetStore: createDeviceWidgetStore({ clock, keyValueStore: AsyncStorage }),
   };
 }

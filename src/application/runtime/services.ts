@@ -10,6 +10,7 @@ import type { DateTimePickerProps } from '@/infrastructure/platform/date-time-pi
 import type { NetworkMonitor } from '@/infrastructure/platform/network-monitor';
 import type { PdfExporter } from '@/infrastructure/pdf/pdf-exporter';
 import type { KeyValueStore } from '@/infrastructure/storage/key-value-store';
+import type { WidgetStore } from '@/infrastructure/widget/widget-store';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   openSqlConnection: () => Promise<SqlConnection>;
   pdfExporter: PdfExporter;
+  widgetStore: WidgetStore;
 }
