@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import type { DateStore } from '@/application/date/date-store';
+import type { LockStore } from '@/application/lock/lock-store';
 import type { EntitlementStore } from '@/application/plan/entitlement-store';
 import type { SettingsStore } from '@/application/settings/settings-store';
 import type { SqlDatabase } from '@/infrastructure/database/sql-database';
@@ -13,6 +14,7 @@ export interface Runtime extends Services {
   database: SqlDatabase;
   dateStore: DateStore;
   entitlementStore: EntitlementStore;
+  lockStore: LockStore;
   queryClient: QueryClient;
   settingsStore: SettingsStore;
   /** Unmounts every screen, closes the database and runs startup again. */

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { createDateStore } from '@/application/date/date-store';
+import { createLockStore } from '@/application/lock/lock-store';
 import { loadEntitlementStore } from '@/application/plan/entitlement-store';
 import { loadSettingsStore } from '@/application/settings/settings-store';
 import { initializeDatabase } from '@/infrastructure/database/initialize-database';
@@ -30,6 +31,7 @@ export async function startRuntime(services: Services, restartApp: () => void): 
     database,
     dateStore: createDateStore(services.clock),
     entitlementStore,
+    lockStore: createLockStore(settingsStore.getState().settings.lockEnabled),
     queryClient: createQueryClient(),
     settingsStore,
     restartApp,

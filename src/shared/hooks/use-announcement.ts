@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Makes the screen reader speak `message` when it appears or changes. */
+import { useIsCovered } from '@/shared/overlay/covered-context';
+
+/** Makes the screen reader speak `message` when it appears, changes or is uncovered. */
 export function useAnnouncement(message: string | undefined): void {
+  const isCovered = useIsCovered();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isCovered) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isCovered]);
 }

@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react
 import { StyleSheet, View } from 'react-native';
 
 import { ActionDialog } from './action-dialog';
+import { useIsCovered } from './covered-context';
 import {
   type DialogOptions,
   OverlayContext,
@@ -16,6 +17,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<DialogOptions | null>(null);
   const [toast, setToast] = useState<{ id: number; message: string } | null>(null);
   const [layerIds, setLayerIds] = useState<string[]>([]);
+  const isCovered = useIsCovered();
 
   const controller = useMemo<OverlayController>(
     () => ({
@@ -40,7 +42,9 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         <TopLayerIdContext value={layerIds.at(-1)}>
           <PortalHost name="root" />
         </TopLayerIdContext>
-        {toast && <Toast key={toast.id} message={toast.message} onTimeout={() => setToast(null)} />}
+        {toast && !isCovered && (
+          <Toast key={toast.id} message={toast.message} onTimeout={() => setToast(null)} />
+        )}
       </PortalProvider>
     </OverlayContext>
   );
