@@ -4,16 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { PREMIUM_FEATURES, type PremiumFeature } from '@/domain/plan-access';
 import { Icon } from '@/shared/components/icon';
 import { Text } from '@/shared/components/text';
-import type { IconName } from '@/shared/theme/icons';
 import { SPACING } from '@/shared/theme/metrics';
 
-const BENEFITS: Record<PremiumFeature, { icon: IconName; label: string }> = {
-  entries: { icon: 'infinity', label: 'Write without a monthly limit' },
-  media: { icon: 'album', label: 'Albums, photos and voice notes' },
-  history: { icon: 'journey', label: 'Your whole history' },
-  summary: { icon: 'document', label: 'A summary for your therapist' },
-  programs: { icon: 'program', label: 'Guided programs' },
-};
+import { BENEFITS } from './benefits';
 
 /** Lists what Premium adds, with `leadingFeature` first and emphasized. */
 export function BenefitList({ leadingFeature }: { leadingFeature?: PremiumFeature }): ReactNode {

@@ -1,6 +1,9 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+/** The store's name within a sentence. App Review rejects text that names another platform. */
+export const STORE_NAME = Platform.OS === 'ios' ? 'the App Store' : 'Google Play';
+
 /** Plan ids in display order. On Google Play they are the base plan ids of `PLAY_PRODUCT_ID`. */
 export const PLAN_IDS = ['yearly', 'monthly'];
 
