@@ -7,6 +7,9 @@ import { createTextSchema } from './text';
 export const MAX_MEMORY_TEXT_LENGTH = 5_000;
 export const MAX_CAPTION_LENGTH = 280;
 
+export const memoryTextSchema = createTextSchema('This memory', MAX_MEMORY_TEXT_LENGTH);
+export const captionSchema = createTextSchema('The caption', MAX_CAPTION_LENGTH).trim();
+
 export const memoryItemSchema = z
   .object({
     id: z.uuid(),
@@ -15,8 +18,8 @@ export const memoryItemSchema = z
     kind: z.enum(['photo', 'voice', 'text']),
     filePath: mediaPathSchema.nullable(),
     durationSec: z.int().nonnegative().nullable(),
-    text: createTextSchema('This memory', MAX_MEMORY_TEXT_LENGTH),
-    caption: createTextSchema('The caption', MAX_CAPTION_LENGTH).trim(),
+    text: memoryTextSchema,
+    caption: captionSchema,
     createdAt: timestampSchema,
   })
   .refine(({ kind, filePath }) => (kind === 'text') === (filePath === null), {
@@ -34,3 +37,14 @@ export const memoryLocationSchema = z.object({
 });
 
 export type MemoryLocation = z.infer<typeof memoryLocationSchema>;
+
+/** Where picked photos are stored: as memories, or as the loved one's cover. */
+export const photoTargetSchema = memoryLocationSchema.extend({ isCover: z.boolean() });
+
+export type PhotoTarget = z.infer<typeof photoTargetSchema>;
+
+export type PhotoItem = MemoryItem & { kind: 'photo'; filePath: string };
+
+export function isPhotoItem(item: MemoryItem): item is PhotoItem {
+  return item.kind === 'photo';
+}

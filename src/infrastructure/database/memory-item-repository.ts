@@ -1,7 +1,13 @@
-import type { MemoryItem, MemoryKind, MemoryLocation } from '@/domain/memory-item';
+import type { MemoryItem, MemoryKind, MemoryLocation, PhotoItem } from '@/domain/memory-item';
 
 import type { SqlExecutor } from './sql-database';
-import { type IdentifiedRow, insertRows, queryFirstRow, updateRow } from './sql-statements';
+import {
+  countRows,
+  type IdentifiedRow,
+  insertRows,
+  queryFirstRow,
+  updateRow,
+} from './sql-statements';
 
 export const MEMORY_ITEM_COLUMNS = `id, loved_one_id AS lovedOneId, album_id AS albumId, kind,
   file_path AS filePath, duration_sec AS durationSec, created_at AS createdAt, caption, text`;
@@ -45,6 +51,25 @@ export function listMemoryItemPage(
      ${NEWEST_FIRST} LIMIT ${MEMORY_PAGE_SIZE}`,
     [lovedOneId, albumId, ...(cursor ? [cursor.createdAt, cursor.id] : [])],
   );
+}
+
+/** Returns every photo in the order of `listMemoryItemPage`. */
+export function listPhotoItems(
+  executor: SqlExecutor,
+  { lovedOneId, albumId }: MemoryLocation,
+): Promise<PhotoItem[]> {
+  return executor.queryRows(
+    `SELECT ${MEMORY_ITEM_COLUMNS} FROM memory_items
+     WHERE ${LOCATION_CONDITION} AND kind = 'photo' ${NEWEST_FIRST}`,
+    [lovedOneId, albumId],
+  );
+}
+
+export function countMemoryItems(
+  executor: SqlExecutor,
+  { lovedOneId, albumId }: MemoryLocation,
+): Promise<number> {
+  return countRows(executor, `memory_items WHERE ${LOCATION_CONDITION}`, [lovedOneId, albumId]);
 }
 
 /** Counts the loved one's items, including those in albums. */
