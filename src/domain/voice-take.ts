@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { timestampSchema } from './local-time';
+import { mediaPathSchema } from './media-path';
+
+export const MIN_RECORDING_SEC = 1;
+export const MAX_RECORDING_SEC = 300;
+
+/** A stopped recording that is not saved yet. Saving it creates the memory item with its id. */
+export const voiceTakeSchema = z.object({
+  id: z.uuid(),
+  lovedOneId: z.uuid(),
+  albumId: z.uuid().nullable(),
+  filePath: mediaPathSchema,
+  durationSec: z.int().min(MIN_RECORDING_SEC).max(MAX_RECORDING_SEC),
+  createdAt: timestampSchema,
+});
+
+export type VoiceTake = z.infer<typeof voiceTakeSchema>;
+
+/** The page and album that receive a recording or an audio file. */
+export type VoiceDestination = Pick<VoiceTake, 'lovedOneId' | 'albumId'>;
+
+/** Caps the result at MAX_RECORDING_SEC: the recorder can overshoot by one poll interval. */
+export function getTakeDurationSec(durationMs: number): number {
+  return Math.min(Math.floor(durationMs / 1_000), MAX_RECORDING_SEC);
+}
