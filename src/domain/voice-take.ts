@@ -18,10 +18,7 @@ export const voiceTakeSchema = z.object({
 
 export type VoiceTake = z.infer<typeof voiceTakeSchema>;
 
-/** The page and album that receive a recording or an audio file. */
-export type VoiceDestination = Pick<VoiceTake, 'lovedOneId' | 'albumId'>;
-
-/** Caps the result at MAX_RECORDING_SEC: the recorder can overshoot by one poll interval. */
+/** Rounds down, as the timer does, and caps the result: a stop can overshoot the limit. */
 export function getTakeDurationSec(durationMs: number): number {
   return Math.min(Math.floor(durationMs / 1_000), MAX_RECORDING_SEC);
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { VoiceDestination, VoiceTake } from '@/domain/voice-take';
+import type { MemoryLocation } from '@/domain/memory-item';
+import type { VoiceTake } from '@/domain/voice-take';
 import type { Recording } from '@/infrastructure/audio/audio-recorder';
 import { createTaskQueue, type EnqueueTask } from '@/shared/async/task-queue';
 
@@ -9,7 +10,7 @@ export type RecorderPhase = 'idle' | 'starting' | 'recording' | 'paused' | 'stop
 interface RecordingState {
   phase: RecorderPhase;
   /** Set while `phase` is `recording` or `paused`. */
-  session: { recording: Recording; destination: VoiceDestination } | null;
+  session: { recording: Recording; location: MemoryLocation } | null;
   durationMs: number;
   /** The latest input levels in dBFS, oldest first. */
   levelsDb: number[];
