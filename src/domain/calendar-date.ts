@@ -15,6 +15,8 @@ export interface DateRange {
 
 export const calendarDateSchema = z.iso.date();
 
+export const DAYS_PER_WEEK = 7;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MS_PER_DAY = 86_400_000;
 
@@ -61,4 +63,13 @@ export function listDates(range: DateRange): CalendarDate[] {
 export function clampDate(date: CalendarDate, { startDate, endDate }: DateRange): CalendarDate {
   if (date < startDate) return startDate;
   return date > endDate ? endDate : date;
+}
+
+export function isDateInRange(date: CalendarDate, { startDate, endDate }: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
+/** Returns 1 for Sunday to 7 for Saturday, as the phone numbers its first weekday. */
+export function getWeekday(date: CalendarDate): number {
+  return dayjs.utc(date).day() + 1;
 }

@@ -4,13 +4,13 @@ import {
   clampDate,
   countDays,
   type DateRange,
+  DAYS_PER_WEEK,
   getDayNumber,
   getMonthRange,
   getTrailingRange,
 } from './calendar-date';
-import type { MoodLog } from './mood-log';
+import type { MoodLog, MoodScore } from './mood-log';
 
-const DAYS_PER_WEEK = 7;
 const MAX_DAILY_DAY_COUNT = 45;
 const MAX_WEEKLY_DAY_COUNT = 45 * DAYS_PER_WEEK;
 
@@ -42,6 +42,11 @@ interface PeriodGroup {
 /** `moodPoints` must not be empty. */
 export function getAverageScore(moodPoints: readonly MoodPoint[]): number {
   return moodPoints.reduce((sum, { score }) => sum + score, 0) / moodPoints.length;
+}
+
+/** Returns the score that is nearest to an average of scores. */
+export function roundScore(averageScore: number): MoodScore {
+  return Math.round(averageScore) as MoodScore;
 }
 
 function selectInterval(range: DateRange): SeriesInterval {
@@ -104,4 +109,12 @@ export function buildMoodSeries(moodPoints: readonly MoodPoint[], range: DateRan
     else runs.push([point]);
   }
   return { range, interval, runs };
+}
+
+export function findNearestPoint(
+  points: readonly SeriesPoint[],
+  position: number,
+): SeriesPoint | undefined {
+  const distances = points.map((point) => Math.abs(point.position - position));
+  return points[distances.indexOf(Math.min(...distances))];
 }
