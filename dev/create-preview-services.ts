@@ -1,8 +1,10 @@
 import type { Services } from '@/application/runtime/services';
+import { createDeviceAudioPlayer } from '@/infrastructure/audio/device-audio-player';
 import type { Clock } from '@/infrastructure/platform/clock';
 
 import { FakeNetworkMonitor } from './network-monitor.fake';
 import type { PreviewParameters } from './preview-parameters';
+import { createBrowserAudioRecorder } from './stand-ins/browser-audio-recorder';
 import { BrowserBillingService } from './stand-ins/browser-billing-service';
 import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
 import { createBrowserDocumentPicker } from './stand-ins/browser-document-picker';
@@ -22,6 +24,8 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
   const isStorageFull = parameters.storage === 'full';
   const fileSystem = await createBrowserFileSystem({ isStorageFull });
   return {
+    audioPlayer: createDeviceAudioPlayer(),
+    audioRecorder: createBrowserAudioRecorder(fileSystem, parameters.microphone),
     billing: new BrowserBillingService(clock, parameters.billing),
     clock,
     DateTimePicker: BrowserDateTimePicker,

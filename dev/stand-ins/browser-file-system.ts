@@ -29,6 +29,10 @@ export class BrowserFileSystem extends MemoryFileSystem<Blob> {
     await this.writeContent(uri, blob);
   }
 
+  async readFileHeader(uri: string, byteCount: number): Promise<Uint8Array> {
+    return new Uint8Array(await this.readBlob(uri).slice(0, byteCount).arrayBuffer());
+  }
+
   async readTextFile(uri: string): Promise<string> {
     return this.readBlob(uri).text();
   }

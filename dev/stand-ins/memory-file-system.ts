@@ -21,6 +21,7 @@ export abstract class MemoryFileSystem<Content> implements FileSystem {
     [this.systemTemporaryDirectoryUri, null],
   ]);
 
+  abstract readFileHeader(uri: string, byteCount: number): Promise<Uint8Array>;
   abstract readTextFile(uri: string): Promise<string>;
   abstract writeTextFile(uri: string, text: string): Promise<void>;
   abstract computeMd5(uri: string): Promise<string>;

@@ -1,14 +1,18 @@
 export type ErrorCode =
   | 'Cancelled'
+  | 'EmptyFile'
   | 'FileTooLarge'
+  | 'MicrophoneUnavailable'
   | 'NewerSchema'
   | 'NotFound'
   | 'Offline'
   | 'PermissionDenied'
   | 'PremiumRequired'
   | 'QuotaExceeded'
+  | 'RecordingFailed'
   | 'StorageFull'
   | 'TooManyEmotions'
+  | 'UnplayableAudio'
   | 'Unknown';
 
 /** A failure that the app can explain. `message` is technical and never holds journal content. */

@@ -8,6 +8,10 @@ export class FakeFileSystem extends MemoryFileSystem<Uint8Array> {
   /** A larger write fails. Writes do not reduce this value. */
   freeBytes = 64 * 1024 ** 3;
 
+  async readFileHeader(uri: string, byteCount: number) {
+    return this.readContent(uri).slice(0, byteCount);
+  }
+
   async readTextFile(uri: string) {
     return Buffer.from(this.readContent(uri)).toString();
   }

@@ -1,5 +1,7 @@
 import { FakeBillingService } from '@dev/billing.fake';
 import { FakeNetworkMonitor } from '@dev/network-monitor.fake';
+import { FakeAudioPlayer } from '@test/fakes/audio-player.fake';
+import { FakeAudioRecorder } from '@test/fakes/audio-recorder.fake';
 import { FakeClock } from '@test/fakes/clock.fake';
 import { FakeDateTimePicker } from '@test/fakes/date-time-picker.fake';
 import { FakeDocumentPicker } from '@test/fakes/document-picker.fake';
@@ -16,6 +18,8 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {
   const fileSystem = new FakeFileSystem();
   const sqlConnection = createMemoryConnection();
   return {
+    audioPlayer: new FakeAudioPlayer(fileSystem),
+    audioRecorder: new FakeAudioRecorder(clock, fileSystem),
     billing: new FakeBillingService(clock, billingMode),
     clock,
     DateTimePicker: FakeDateTimePicker,

@@ -8,7 +8,16 @@ export interface ErrorMessage {
 
 export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   Cancelled: { title: 'That was canceled', message: 'Nothing has changed. You can try again.' },
+  EmptyFile: {
+    title: 'That file is empty',
+    message:
+      'It may not have finished saving or downloading. Save it again, then choose the new copy.',
+  },
   FileTooLarge: { title: 'That file is too large', message: 'Choose a smaller one.' },
+  MicrophoneUnavailable: {
+    title: 'The microphone isn’t available',
+    message: 'A call or another app may be using it. Try again in a moment.',
+  },
   NewerSchema: {
     title: 'Rosemary needs an update',
     message:
@@ -28,6 +37,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     title: 'No free entries left this month',
     message: 'You can still write. Your words will be kept as a draft.',
   },
+  RecordingFailed: {
+    title: 'That take wasn’t recorded',
+    message: 'Your phone stopped the microphone. Any earlier takes are safe.',
+  },
   StorageFull: {
     title: 'Not enough space',
     message: 'Free up some room on your phone, then try again.',
@@ -35,6 +48,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   TooManyEmotions: {
     title: `Up to ${MAX_EMOTION_COUNT} feelings a day`,
     message: 'Unselect one to choose another.',
+  },
+  UnplayableAudio: {
+    title: 'This phone can’t play that file',
+    message:
+      'It may be damaged, or not in an audio format that this phone knows. Your original is unchanged. An M4A, MP3 or WAV copy will work.',
   },
   Unknown: { title: 'That didn’t work', message: 'Nothing has been lost. Please try again.' },
 };

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDeviceAudioPlayer } from '@/infrastructure/audio/device-audio-player';
+import { createDeviceAudioRecorder } from '@/infrastructure/audio/device-audio-recorder';
 import { createDeviceBillingService } from '@/infrastructure/billing/device-billing-service';
 import { openDeviceSqlConnection } from '@/infrastructure/database/device-sql-connection';
 import type { SqlConnection } from '@/infrastructure/database/sql-database';
@@ -29,6 +31,8 @@ export function createDeviceServices(): Services {
   const clock = createDeviceClock();
   const fileSystem = createDeviceFileSystem();
   return {
+    audioPlayer: createDeviceAudioPlayer(),
+    audioRecorder: createDeviceAudioRecorder(),
     billing: createDeviceBillingService(clock),
     clock,
     DateTimePicker: DeviceDateTimePicker,

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { AudioPlayer } from '@/infrastructure/audio/audio-player';
+import type { AudioRecorder } from '@/infrastructure/audio/audio-recorder';
 import type { BillingService } from '@/infrastructure/billing/billing-service';
 import type { SqlConnection } from '@/infrastructure/database/sql-database';
 import type { DocumentPicker } from '@/infrastructure/files/document-picker';
@@ -14,6 +16,8 @@ import type { WidgetStore } from '@/infrastructure/widget/widget-store';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Services {
+  audioPlayer: AudioPlayer;
+  audioRecorder: AudioRecorder;
   billing: BillingService;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;

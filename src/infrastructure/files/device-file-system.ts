@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { classifyWriteError } from './device-write-error';
@@ -56,6 +56,16 @@ export function createDeviceFileSystem(): FileSystem {
     async getFileSize(uri) {
       const file = new File(uri);
       return file.exists ? file.size : null;
+    },
+
+    async readFileHeader(uri, byteCount) {
+      const file = new File(uri);
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(Math.min(byteCount, file.size));
+      } finally {
+        handle.close();
+      }
     },
 
     async writeTextFile(uri, text) {

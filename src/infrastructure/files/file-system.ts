@@ -34,6 +34,8 @@ export interface FileSystem {
 
   /** Returns the size in bytes, or null if no file exists at `uri`. */
   getFileSize(uri: string): Promise<number | null>;
+  /** Returns the first `byteCount` bytes, or all bytes of a shorter file. */
+  readFileHeader(uri: string, byteCount: number): Promise<Uint8Array>;
   readTextFile(uri: string): Promise<string>;
   /** Creates or replaces a UTF-8 file. The write is not atomic. */
   writeTextFile(uri: string, text: string): Promise<void>;
