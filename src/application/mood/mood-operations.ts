@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { type MoodLog, moodLogSchema, toggleEmotion } from '@/domain/mood-log';
+import { isDateVisible } from '@/domain/plan-access';
 import {
   findMoodLog,
   insertMoodLogs,
@@ -28,11 +30,14 @@ export async function writeMoodScore(
 }
 
 export async function saveMoodScore(
-  { database, clock }: Runtime,
+  runtime: Runtime,
   fields: Pick<MoodLog, 'date' | 'score'>,
 ): Promise<void> {
-  const updatedAt = getCurrentTimestamp(clock);
-  await database.runTransaction((transaction) =>
+  if (!isDateVisible(getCurrentPlanAccess(runtime), fields.date)) {
+    throw new AppError('PremiumRequired', `date ${fields.date} is before earliestVisibleDate`);
+  }
+  const updatedAt = getCurrentTimestamp(runtime.clock);
+  await runtime.database.runTransaction((transaction) =>
     writeMoodScore(transaction, { ...fields, updatedAt }),
   );
 }

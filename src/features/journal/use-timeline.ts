@@ -15,6 +15,7 @@ export interface Timeline {
   entries: TimelineEntry[];
   /** True until the first page of the current filter is read; `entries` are the previous ones. */
   isLoading: boolean;
+  hasNextPage: boolean;
   loadNextPage: () => void;
 }
 
@@ -22,7 +23,7 @@ export interface Timeline {
 export function useTimeline(criteria: Omit<TimelineFilter, 'startDate'>): Timeline {
   const { database } = useRuntime();
   const filter = { ...criteria, startDate: usePlanAccess().earliestVisibleDate };
-  const { data, isPending, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+  const { data, isPending, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['timeline', filter],
     queryFn: ({ pageParam }) => listTimelinePage(database, filter, pageParam),
     initialPageParam: null as TimelineCursor | null,
@@ -35,6 +36,7 @@ export function useTimeline(criteria: Omit<TimelineFilter, 'startDate'>): Timeli
   return {
     entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
     isLoading: isPending || isPlaceholderData,
+    hasNextPage,
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
   };
 }
