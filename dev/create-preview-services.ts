@@ -11,6 +11,7 @@ import { createBrowserDocumentPicker } from './stand-ins/browser-document-picker
 import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
 import { createBrowserFileSystem } from './stand-ins/browser-file-system';
 import { createBrowserPdfExporter } from './stand-ins/browser-pdf-exporter';
+import { createBrowserPhotoLibrary } from './stand-ins/browser-photo-library';
 import { createBrowserKeyValueStore, openBrowserSqlConnection } from './stand-ins/browser-storage';
 import { createBrowserWidgetStore } from './stand-ins/browser-widget-store';
 
@@ -36,6 +37,7 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     networkMonitor: new FakeNetworkMonitor(parameters.billing !== 'offline'),
     openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
     pdfExporter: createBrowserPdfExporter(fileSystem),
+    photoLibrary: createBrowserPhotoLibrary(fileSystem, parameters.photos),
     widgetStore: createBrowserWidgetStore(),
   };
 }

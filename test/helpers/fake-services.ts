@@ -9,6 +9,7 @@ import { FakeFileExporter } from '@test/fakes/file-exporter.fake';
 import { FakeFileSystem } from '@test/fakes/file-system.fake';
 import { FakeKeyValueStore } from '@test/fakes/key-value-store.fake';
 import { FakePdfExporter } from '@test/fakes/pdf-exporter.fake';
+import { FakePhotoLibrary } from '@test/fakes/photo-library.fake';
 import { createMemoryConnection } from '@test/fakes/sql-connection.fake';
 import { FakeWidgetStore } from '@test/fakes/widget-store.fake';
 
@@ -30,6 +31,7 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {
     networkMonitor: new FakeNetworkMonitor(billingMode !== 'offline'),
     openSqlConnection: async () => sqlConnection,
     pdfExporter: new FakePdfExporter(fileSystem),
+    photoLibrary: new FakePhotoLibrary(fileSystem),
     sqlConnection,
     widgetStore: new FakeWidgetStore(),
   };

@@ -1,10 +1,13 @@
 import { startRuntime } from '@/application/runtime/start-runtime';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { insertAlbums } from '@/infrastructure/database/album-repository';
 import { insertEntries } from '@/infrastructure/database/entry-repository';
 import { initializeDatabase } from '@/infrastructure/database/initialize-database';
 import { insertLovedOnes } from '@/infrastructure/database/loved-one-repository';
+import { insertMemoryItems } from '@/infrastructure/database/memory-item-repository';
 import { insertMoodLogs } from '@/infrastructure/database/mood-log-repository';
 import { upsertProgramProgress } from '@/infrastructure/database/program-progress-repository';
+import { getMediaFileUri } from '@/infrastructure/files/media-files';
 import { writeDraft } from '@/infrastructure/storage/draft-repository';
 import { writeCachedEntitlement } from '@/infrastructure/storage/entitlement-cache';
 import { writeSettings } from '@/infrastructure/storage/settings-repository';
@@ -15,6 +18,8 @@ import { createFakeServices } from './fake-services';
 export async function createSeededServices({
   settings = {},
   lovedOnes = [],
+  albums = [],
+  memoryItems = [],
   moodLogs = [],
   entries = [],
   drafts = [],
@@ -22,9 +27,14 @@ export async function createSeededServices({
   ...options
 } = {}) {
   const services = createFakeServices(options);
-  const { billing, keyValueStore } = services;
+  const { billing, fileSystem, keyValueStore } = services;
   const database = await initializeDatabase(await services.openSqlConnection());
   await insertLovedOnes(database, lovedOnes);
+  await insertAlbums(database, albums);
+  await insertMemoryItems(database, memoryItems);
+  for (const { filePath } of memoryItems) {
+    if (filePath) fileSystem.seedFile(getMediaFileUri(fileSystem, filePath));
+  }
   await insertMoodLogs(database, moodLogs);
   await insertEntries(database, entries);
   for (const progress of programProgress) await upsertProgramProgress(database, progress);

@@ -11,6 +11,7 @@ import { createDeviceFileSystem } from '@/infrastructure/files/device-file-syste
 import type { FileSystem } from '@/infrastructure/files/file-system';
 import { getJournalDirectoryUri } from '@/infrastructure/files/media-files';
 import { createDevicePdfExporter } from '@/infrastructure/pdf/device-pdf-exporter';
+import { createDevicePhotoLibrary } from '@/infrastructure/photos/device-photo-library';
 import { excludeFromCloudBackup } from '@/infrastructure/platform/device-backup-exclusion';
 import { createDeviceClock } from '@/infrastructure/platform/device-clock';
 import { DeviceDateTimePicker } from '@/infrastructure/platform/device-date-time-picker';
@@ -43,6 +44,7 @@ export function createDeviceServices(): Services {
     networkMonitor: createDeviceNetworkMonitor(),
     openSqlConnection: () => openJournalDatabase(fileSystem),
     pdfExporter: createDevicePdfExporter(),
+    photoLibrary: createDevicePhotoLibrary(),
     widgetStore: createDeviceWidgetStore({ clock, keyValueStore: AsyncStorage }),
   };
 }

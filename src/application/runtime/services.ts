@@ -7,6 +7,7 @@ import type { SqlConnection } from '@/infrastructure/database/sql-database';
 import type { DocumentPicker } from '@/infrastructure/files/document-picker';
 import type { FileExporter } from '@/infrastructure/files/file-exporter';
 import type { FileSystem } from '@/infrastructure/files/file-system';
+import type { PhotoLibrary } from '@/infrastructure/photos/photo-library';
 import type { Clock } from '@/infrastructure/platform/clock';
 import type { DateTimePickerProps } from '@/infrastructure/platform/date-time-picker';
 import type { NetworkMonitor } from '@/infrastructure/platform/network-monitor';
@@ -28,5 +29,6 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   openSqlConnection: () => Promise<SqlConnection>;
   pdfExporter: PdfExporter;
+  photoLibrary: PhotoLibrary;
   widgetStore: WidgetStore;
 }

@@ -1,30 +1,31 @@
 import type { ReactNode } from 'react';
-import { type Control, useFormState } from 'react-hook-form';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/application/errors/error-messages';
-import type { Draft } from '@/domain/draft';
 import { Button } from '@/shared/components/button';
 import { Notice } from '@/shared/components/notice';
 import { WrappingRow } from '@/shared/components/wrapping-row';
 import { SPACING } from '@/shared/theme/metrics';
 
-interface EditorNoticeProps {
-  control: Control<Draft>;
+interface EditorNoticeProps<Values extends FieldValues> {
+  control: Control<Values>;
   writeError: unknown;
   onCopy: () => void;
   onRetry: () => void;
 }
 
 /** Explains a failed write or an invalid field, outside the scroll view so that it stays visible. */
-export function EditorNotice({
+export function EditorNotice<Values extends FieldValues>({
   control,
   writeError,
   onCopy,
   onRetry,
-}: EditorNoticeProps): ReactNode {
+}: EditorNoticeProps<Values>): ReactNode {
   const { errors } = useFormState({ control });
-  const validationMessage = errors.title?.message ?? errors.body?.message;
+  const validationMessage = Object.values(errors)
+    .map((error) => error?.message)
+    .find((message) => typeof message === 'string');
   if (writeError === null && validationMessage === undefined) return null;
   return (
     <View style={styles.container}>

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { createDraftWriter } from '@/application/entries/draft-writer';
+import { createEntryDraftWriter } from '@/application/entries/entry-draft-writer';
 import type { EditorDocument } from '@/application/entries/load-editor-document';
 import { useRuntime } from '@/application/runtime/runtime';
 import { type Draft, savableDraftSchema } from '@/domain/draft';
@@ -25,12 +25,12 @@ import { YesterdayShortcut } from './yesterday-shortcut';
 
 export function EntryForm({ editorDocument }: { editorDocument: EditorDocument }): ReactNode {
   const runtime = useRuntime();
-  const [writer] = useState(() => createDraftWriter(runtime, editorDocument));
+  const [writer] = useState(() => createEntryDraftWriter(runtime, editorDocument));
   const form = useForm<Draft>({
     defaultValues: editorDocument.initialDraft,
     resolver: zodResolver(savableDraftSchema),
   });
-  const autosave = useDraftAutosave(form, writer, editorDocument);
+  const autosave = useDraftAutosave(form, writer);
   const entrySave = useEntrySave(writer, autosave);
   const copyDraft = useCopyDraft(form.getValues);
   useExitGuard(autosave, copyDraft);

@@ -4,7 +4,7 @@ import type { Draft } from '@/domain/draft';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
 /** Returns a function that copies the editor's current title and body to the clipboard. */
-export function useCopyDraft(getDraft: () => Draft): () => Promise<void> {
+export function useCopyDraft(getDraft: () => Pick<Draft, 'title' | 'body'>): () => Promise<void> {
   const { showToast } = useOverlay();
   return async () => {
     const { title, body } = getDraft();

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import type { DraftWriter } from '@/application/entries/draft-writer';
-import type { EditorDocument } from '@/application/entries/load-editor-document';
-import { type Draft, hasSameContent, hasUnsavedContent } from '@/domain/draft';
+import type { DraftWriter } from '@/application/drafts/draft-writer';
 import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
 
 const AUTOSAVE_INTERVAL_MS = 5_000;
@@ -20,14 +18,13 @@ export interface DraftAutosave {
 }
 
 /** Stores the draft periodically, when the app stops being active, and on unmount. */
-export function useDraftAutosave(
-  { getValues, subscribe }: UseFormReturn<Draft>,
-  writer: DraftWriter,
-  { initialDraft, savedEntry }: EditorDocument,
+export function useDraftAutosave<Values extends FieldValues>(
+  { getValues, subscribe }: UseFormReturn<Values>,
+  writer: DraftWriter<Values>,
 ): DraftAutosave {
-  const getStoredStatus = (draft: Draft): DraftStatus =>
-    hasUnsavedContent(draft, savedEntry) ? 'stored' : 'empty';
-  const [status, setStatus] = useState(() => getStoredStatus(initialDraft));
+  const getStoredStatus = (draft: Values): DraftStatus =>
+    writer.hasUnsavedContent(draft) ? 'stored' : 'empty';
+  const [status, setStatus] = useState(() => getStoredStatus(getValues()));
   const [error, setError] = useState<unknown>(null);
 
   async function flushDraft(): Promise<boolean> {
@@ -40,7 +37,7 @@ export function useDraftAutosave(
     }
     setError(null);
     // Text that was typed during the write keeps the status dirty.
-    if (hasSameContent(draft, getValues())) setStatus(getStoredStatus(draft));
+    if (writer.hasSameContent(draft, getValues())) setStatus(getStoredStatus(draft));
     return true;
   }
 

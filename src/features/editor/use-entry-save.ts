@@ -1,5 +1,5 @@
 import { useCurrentDate } from '@/application/date/use-current-date';
-import type { DraftWriter } from '@/application/entries/draft-writer';
+import type { DraftWriter } from '@/application/drafts/draft-writer';
 import { usePlanAccess } from '@/application/plan/plan-access';
 import { useOperation } from '@/application/runtime/use-operation';
 import { getErrorCode } from '@/domain/app-error';
@@ -23,7 +23,7 @@ function isQuotaError(error: unknown): boolean {
   return getErrorCode(error) === 'QuotaExceeded';
 }
 
-export function useEntrySave(writer: DraftWriter, { flushDraft }: DraftAutosave): EntrySave {
+export function useEntrySave(writer: DraftWriter<Draft>, { flushDraft }: DraftAutosave): EntrySave {
   const access = usePlanAccess();
   const currentDate = useCurrentDate();
   const { showDialog, showToast } = useOverlay();
