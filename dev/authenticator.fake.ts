@@ -6,10 +6,6 @@ export class FakeAuthenticator implements Authenticator {
 
   constructor(public result: AuthenticationResult = 'success') {}
 
-  async hasPasscode(): Promise<boolean> {
-    return this.result !== 'no-passcode';
-  }
-
   async authenticateOwner(): Promise<AuthenticationResult> {
     this.promptCount += 1;
     return this.result;

@@ -9,10 +9,12 @@ export type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partia
 
 interface SettingsState {
   settings: Settings;
-  /** True while the stored value does not parse. */
+  /** True from reading a value that does not parse until `resetSettings`. Nothing is written. */
   isCorrupt: boolean;
   /** Changes `settings` only after the write has succeeded. */
   updateSettings: (update: SettingsUpdate) => Promise<void>;
+  /** Stores the defaults, which turn the lock off. Call it only after an unlock. */
+  resetSettings: () => Promise<void>;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;
@@ -31,6 +33,7 @@ export async function loadSettingsStore(keyValueStore: KeyValueStore): Promise<S
   return createStore((setState, getState) => ({
     settings: value ?? (isCorrupt ? CORRUPT_SETTINGS_FALLBACK : DEFAULT_SETTINGS),
     isCorrupt,
+
     updateSettings: (update) =>
       enqueueTask(async () => {
         const previous = getState().settings;
@@ -38,8 +41,13 @@ export async function loadSettingsStore(keyValueStore: KeyValueStore): Promise<S
           ...previous,
           ...(typeof update === 'function' ? update(previous) : update),
         };
-        await writeSettings(keyValueStore, settings);
-        setState({ settings, isCorrupt: false });
+        if (!getState().isCorrupt) await writeSettings(keyValueStore, settings);
+        setState({ settings });
       }),
+
+    resetSettings() {
+      setState({ isCorrupt: false });
+      return getState().updateSettings({ ...DEFAULT_SETTINGS, onboardingCompleted: true });
+    },
   }));
 }

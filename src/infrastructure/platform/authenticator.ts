@@ -2,7 +2,6 @@ export type AuthenticationResult = 'success' | 'cancel' | 'lockout' | 'no-passco
 
 /** The phone's own face, fingerprint and passcode check. */
 export interface Authenticator {
-  hasPasscode(): Promise<boolean>;
   /** Shows the system prompt with `promptMessage`. Never rejects. */
   authenticateOwner(promptMessage: string): Promise<AuthenticationResult>;
 }

@@ -16,13 +16,9 @@ const RESULTS_BY_ERROR_CODE: Record<string, AuthenticationResult> = {
   lockout: 'lockout',
 };
 
-async function hasPasscode(): Promise<boolean> {
-  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
-}
-
 async function authenticateOwner(promptMessage: string): Promise<AuthenticationResult> {
   try {
-    if (!(await hasPasscode())) return 'no-passcode';
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no-passcode';
     // An interrupted prompt can leave the Android module busy, and it then refuses every call.
     if (Platform.OS === 'android') await cancelAuthenticate();
     // With disableDeviceFallback unset, the prompt also accepts the passcode.
@@ -34,5 +30,5 @@ async function authenticateOwner(promptMessage: string): Promise<AuthenticationR
 }
 
 export function createDeviceAuthenticator(): Authenticator {
-  return { hasPasscode, authenticateOwner };
+  return { authenticateOwner };
 }
