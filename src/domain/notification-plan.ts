@@ -11,7 +11,7 @@ import {
 const MAX_NOTIFICATION_COUNT = 49;
 
 /** A lock screen shows this text, so it holds no name and no word of grief. */
-export const DAILY_REMINDER_BODY = 'A few quiet minutes, if you’d like them.';
+const DAILY_REMINDER_BODY = 'A few quiet minutes, if you’d like them.';
 
 interface DatedNotification extends LocalDateTime {
   kind: 'daily-reminder';
