@@ -1,0 +1,50 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useLovedOneForm } from '@/application/loved-ones/use-loved-one-form';
+import { useLovedOnes } from '@/application/loved-ones/use-loved-ones';
+import type { LovedOne } from '@/domain/loved-one';
+import { TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
+
+import { LockChoicePage } from './lock-choice-page';
+import { LovedOnePage } from './loved-one-page';
+import { ONBOARDING_PAGES, type OnboardingPageName } from './onboarding-pages';
+import { WelcomePage } from './welcome-page';
+
+function showPage(page: OnboardingPageName): void {
+  router.setParams({ page });
+}
+
+function OnboardingPager({ savedLovedOne }: { savedLovedOne?: LovedOne }): ReactNode {
+  const { page } = useLocalSearchParams();
+  const pageName = ONBOARDING_PAGES.find((name) => name === page) ?? 'welcome';
+  // The form lives here, so that its values survive a change of page.
+  const form = useLovedOneForm(savedLovedOne);
+  return (
+    <Animated.View
+      key={pageName}
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      style={styles.page}
+    >
+      {pageName === 'welcome' && <WelcomePage onContinue={() => showPage('loved-one')} />}
+      {pageName === 'loved-one' && (
+        <LovedOnePage
+          form={form}
+          onBack={() => showPage('welcome')}
+          onContinue={() => showPage('lock')}
+        />
+      )}
+      {pageName === 'lock' && <LockChoicePage onBack={() => showPage('loved-one')} />}
+    </Animated.View>
+  );
+}
+
+/** The form edits a person whom an unfinished onboarding saved, so no duplicate is added. */
+export function OnboardingScreen(): ReactNode {
+  const lovedOnes = useLovedOnes();
+  return lovedOnes && <OnboardingPager savedLovedOne={lovedOnes[0]} />;
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });
