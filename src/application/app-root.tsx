@@ -13,6 +13,7 @@ import { FONT_ASSETS } from '@/shared/theme/typography';
 
 import { ErrorBoundary } from './errors/error-boundary';
 import { FailureScreen } from './errors/failure-screen';
+import { useLockLifecycle } from './lock/use-lock-lifecycle';
 import { type Runtime, RuntimeContext } from './runtime/runtime';
 import type { Services } from './runtime/services';
 import { useStartup } from './runtime/use-startup';
@@ -28,6 +29,7 @@ function RuntimeProviders({
   children,
 }: PropsWithChildren<{ runtime: Runtime }>): ReactNode {
   const appearance = useStore(runtime.settingsStore, (state) => state.settings.appearance);
+  useLockLifecycle(runtime);
   return (
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary onRetry={runtime.restartApp}>
@@ -40,7 +42,7 @@ function RuntimeProviders({
 }
 
 export function AppRoot({ services, routeContext }: AppRootProps): ReactNode {
-  const { startupState, restartApp } = useStartup(services);
+  const { startupState, retryStartup } = useStartup(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error the journal still opens, in the system's font.
   const areFontsSettled = areFontsLoaded || fontError !== null;
@@ -61,7 +63,7 @@ export function AppRoot({ services, routeContext }: AppRootProps): ReactNode {
           )}
           {areFontsSettled && startupState.status === 'failed' && (
             <ThemeProvider appearance="system">
-              <FailureScreen error={startupState.error} onRetry={restartApp} />
+              <FailureScreen error={startupState.error} onRetry={retryStartup} />
             </ThemeProvider>
           )}
         </KeyboardProvider>

@@ -1,12 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { createDateStore } from '@/application/date/date-store';
+import { eraseStoredData, isErasePending } from '@/application/erase/erase-stored-data';
 import { createLockStore } from '@/application/lock/lock-store';
 import { loadEntitlementStore } from '@/application/plan/entitlement-store';
 import { loadSettingsStore } from '@/application/settings/settings-store';
+import { createPlaybackStore } from '@/application/voice/playback-store';
+import { createRecordingStore } from '@/application/voice/recording-store';
 import { initializeDatabase } from '@/infrastructure/database/initialize-database';
 
-import type { Runtime } from './runtime';
+import type { Runtime, StartupOptions } from './runtime';
 import type { Services } from './services';
 
 function createQueryClient(): QueryClient {
@@ -20,7 +23,14 @@ function createQueryClient(): QueryClient {
 }
 
 /** Rejects if any read fails. The database opens last, so a failed read is followed by no write. */
-export async function startRuntime(services: Services, restartApp: () => void): Promise<Runtime> {
+export async function startRuntime(
+  services: Services,
+  restartApp: Runtime['restartApp'],
+  { shouldErase }: StartupOptions = {},
+): Promise<Runtime> {
+  if (shouldErase || (await isErasePending(services.keyValueStore))) {
+    await eraseStoredData(services);
+  }
   const [settingsStore, entitlementStore] = await Promise.all([
     loadSettingsStore(services.keyValueStore),
     loadEntitlementStore(services),
@@ -32,7 +42,9 @@ export async function startRuntime(services: Services, restartApp: () => void): 
     dateStore: createDateStore(services.clock),
     entitlementStore,
     lockStore: createLockStore(settingsStore.getState().settings.lockEnabled),
+    playbackStore: createPlaybackStore(services),
     queryClient: createQueryClient(),
+    recordingStore: createRecordingStore(),
     settingsStore,
     restartApp,
   };

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { createTaskQueue } from '@/shared/async/task-queue';
 
-import type { Runtime } from './runtime';
+import type { Runtime, StartupOptions } from './runtime';
 import type { Services } from './services';
 import { startRuntime, stopRuntime } from './start-runtime';
 
@@ -13,28 +13,30 @@ export type StartupState =
 
 interface Startup {
   startupState: StartupState;
-  restartApp: () => void;
+  /** Repeats a failed startup with the same options. */
+  retryStartup: () => void;
 }
 
 export function useStartup(services: Services): Startup {
   const [startupState, setStartupState] = useState<StartupState>({ status: 'pending' });
-  const [restartCount, setRestartCount] = useState(0);
+  // Each restart stores a new object, which runs the effect again.
+  const [options, setOptions] = useState<StartupOptions>({});
   // The queue makes one runtime stop before the next one starts.
   const [enqueueTask] = useState(createTaskQueue);
 
-  const restartApp = useCallback(() => {
+  const restartApp = useCallback((nextOptions?: StartupOptions) => {
     setStartupState({ status: 'pending' });
-    setRestartCount((count) => count + 1);
+    setOptions({ ...nextOptions });
   }, []);
 
   useEffect(() => {
-    const runtimePromise = enqueueTask(() => startRuntime(services, restartApp));
+    const runtimePromise = enqueueTask(() => startRuntime(services, restartApp, options));
     runtimePromise.then(
       (runtime) => setStartupState({ status: 'ready', runtime }),
       (error: unknown) => setStartupState({ status: 'failed', error }),
     );
     return () => void enqueueTask(() => runtimePromise.then(stopRuntime));
-  }, [services, enqueueTask, restartApp, restartCount]);
+  }, [services, enqueueTask, restartApp, options]);
 
-  return { startupState, restartApp };
+  return { startupState, retryStartup: () => restartApp(options) };
 }
