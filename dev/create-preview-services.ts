@@ -2,8 +2,11 @@ import type { Services } from '@/application/runtime/services';
 import { createDeviceAudioPlayer } from '@/infrastructure/audio/device-audio-player';
 import type { Clock } from '@/infrastructure/platform/clock';
 
+import { FakeAuthenticator } from './authenticator.fake';
 import { FakeNetworkMonitor } from './network-monitor.fake';
 import type { PreviewParameters } from './preview-parameters';
+import { FakeReminderScheduler } from './reminder-scheduler.fake';
+import { FakeScreenProtection } from './screen-protection.fake';
 import { createBrowserAudioRecorder } from './stand-ins/browser-audio-recorder';
 import { BrowserBillingService } from './stand-ins/browser-billing-service';
 import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
@@ -12,7 +15,11 @@ import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
 import { createBrowserFileSystem } from './stand-ins/browser-file-system';
 import { createBrowserPdfExporter } from './stand-ins/browser-pdf-exporter';
 import { createBrowserPhotoLibrary } from './stand-ins/browser-photo-library';
-import { createBrowserKeyValueStore, openBrowserSqlConnection } from './stand-ins/browser-storage';
+import {
+  createBrowserKeyValueStore,
+  openBrowserSqlConnection,
+  deleteBrowserDatabase,
+} from './stand-ins/browser-storage';
 import { createBrowserWidgetStore } from './stand-ins/browser-widget-store';
 
 const clock: Clock = {
@@ -24,9 +31,11 @@ const clock: Clock = {
 export async function createPreviewServices(parameters: PreviewParameters): Promise<Services> {
   const isStorageFull = parameters.storage === 'full';
   const fileSystem = await createBrowserFileSystem({ isStorageFull });
+  fileSystem.onJournalDirectoryDeleted = deleteBrowserDatabase;
   return {
     audioPlayer: createDeviceAudioPlayer(),
     audioRecorder: createBrowserAudioRecorder(fileSystem, parameters.microphone),
+    authenticator: new FakeAuthenticator(parameters.unlock),
     billing: new BrowserBillingService(clock, parameters.billing),
     clock,
     DateTimePicker: BrowserDateTimePicker,
@@ -38,6 +47,8 @@ export async function createPreviewServices(parameters: PreviewParameters): Prom
     openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
     pdfExporter: createBrowserPdfExporter(fileSystem),
     photoLibrary: createBrowserPhotoLibrary(fileSystem, parameters.photos),
+    reminderScheduler: new FakeReminderScheduler(parameters.notifications === 'granted'),
+    screenProtection: new FakeScreenProtection(),
     widgetStore: createBrowserWidgetStore(),
   };
 }

@@ -7,7 +7,7 @@ const STORAGE_KEY = 'preview-parameters';
 /** The values of each stand-in's query parameter. The first one is the default. */
 export const STAND_IN_MODES = {
   billing: BILLING_MODES,
-  unlock: ['success', 'cancel', 'no-passcode'],
+  unlock: ['success', 'cancel', 'lockout', 'no-passcode'],
   photos: ['granted', 'denied'],
   microphone: ['granted', 'denied'],
   notifications: ['granted', 'denied'],

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/app-error';
 import type { DirectoryEntry, FileSystem } from '@/infrastructure/files/file-system';
+import { getJournalDirectoryUri } from '@/infrastructure/files/media-files';
 
 export function getParentUri(uri: string): string {
   return uri.slice(0, uri.lastIndexOf('/'));
@@ -13,6 +14,9 @@ export abstract class MemoryFileSystem<Content> implements FileSystem {
   documentDirectoryUri = 'file:///app/Documents';
   readonly cacheDirectoryUri = 'file:///app/Caches';
   readonly systemTemporaryDirectoryUri = 'file:///app/tmp';
+
+  /** Deletes the stand-in database, which on a phone is a file in the journal directory. */
+  onJournalDirectoryDeleted?: () => Promise<void>;
 
   /** Maps a URI to the content of a file, or to null for a directory. */
   protected entries = new Map<string, Content | null>([
@@ -49,6 +53,7 @@ export abstract class MemoryFileSystem<Content> implements FileSystem {
   }
 
   async deleteDirectory(directoryUri: string): Promise<void> {
+    if (directoryUri === getJournalDirectoryUri(this)) await this.onJournalDirectoryDeleted?.();
     if (!this.isDirectory(directoryUri)) return;
     const childUris = [...this.entries.keys()].filter((uri) => uri.startsWith(`${directoryUri}/`));
     await this.deleteEntries([...childUris, directoryUri]);

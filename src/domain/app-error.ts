@@ -1,19 +1,23 @@
 export type ErrorCode =
   | 'Cancelled'
   | 'EmptyFile'
+  | 'EraseIncomplete'
   | 'FileTooLarge'
   | 'MicrophoneUnavailable'
   | 'NewerSchema'
   | 'NotFound'
   | 'Offline'
+  | 'PasscodeRequired'
   | 'PermissionDenied'
   | 'PremiumRequired'
   | 'QuotaExceeded'
   | 'RecordingFailed'
   | 'StorageFull'
   | 'TooManyEmotions'
-  | 'UnplayableAudio'
-  | 'Unknown';
+  | 'Unknown'
+  | 'UnlockFailed'
+  | 'UnlockLockout'
+  | 'UnplayableAudio';
 
 /** A failure that the app can explain. `message` is technical and never holds journal content. */
 export class AppError extends Error {

@@ -1,5 +1,8 @@
+import { FakeAuthenticator } from '@dev/authenticator.fake';
 import { FakeBillingService } from '@dev/billing.fake';
 import { FakeNetworkMonitor } from '@dev/network-monitor.fake';
+import { FakeReminderScheduler } from '@dev/reminder-scheduler.fake';
+import { FakeScreenProtection } from '@dev/screen-protection.fake';
 import { FakeAudioPlayer } from '@test/fakes/audio-player.fake';
 import { FakeAudioRecorder } from '@test/fakes/audio-recorder.fake';
 import { FakeClock } from '@test/fakes/clock.fake';
@@ -14,13 +17,15 @@ import { createMemoryConnection } from '@test/fakes/sql-connection.fake';
 import { FakeWidgetStore } from '@test/fakes/widget-store.fake';
 
 /** The services of a fresh install. `sqlConnection` gives a test direct access to the database. */
-export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {}) {
+export function createFakeServices({ now, timeZone, billingMode = 'loaded', unlockResult } = {}) {
   const clock = new FakeClock(now, timeZone);
   const fileSystem = new FakeFileSystem();
   const sqlConnection = createMemoryConnection();
+  fileSystem.onJournalDirectoryDeleted = sqlConnection.deleteDatabase;
   return {
     audioPlayer: new FakeAudioPlayer(fileSystem),
     audioRecorder: new FakeAudioRecorder(clock, fileSystem),
+    authenticator: new FakeAuthenticator(unlockResult),
     billing: new FakeBillingService(clock, billingMode),
     clock,
     DateTimePicker: FakeDateTimePicker,
@@ -32,6 +37,8 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded' } = {
     openSqlConnection: async () => sqlConnection,
     pdfExporter: new FakePdfExporter(fileSystem),
     photoLibrary: new FakePhotoLibrary(fileSystem),
+    reminderScheduler: new FakeReminderScheduler(),
+    screenProtection: new FakeScreenProtection(),
     sqlConnection,
     widgetStore: new FakeWidgetStore(),
   };

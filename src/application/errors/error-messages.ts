@@ -13,6 +13,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     message:
       'It may not have finished saving or downloading. Save it again, then choose the new copy.',
   },
+  EraseIncomplete: {
+    title: 'Erasing didn’t finish',
+    message: 'Some of your data may still be on this phone. Try again to remove the rest.',
+  },
   FileTooLarge: { title: 'That file is too large', message: 'Choose a smaller one.' },
   MicrophoneUnavailable: {
     title: 'The microphone isn’t available',
@@ -25,6 +29,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   },
   NotFound: { title: 'This is no longer here', message: 'It may have been deleted.' },
   Offline: { title: 'You’re offline', message: 'Check your connection and try again.' },
+  PasscodeRequired: {
+    title: 'This phone has no passcode',
+    message:
+      'The lock uses your phone’s own passcode. Set one in your phone’s settings, then turn on the lock.',
+  },
   PermissionDenied: {
     title: 'Rosemary needs your permission',
     message: 'You can allow it in your phone’s settings.',
@@ -55,6 +64,14 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
       'It may be damaged, or not in an audio format that this phone knows. Your original is unchanged. An M4A, MP3 or WAV copy will work.',
   },
   Unknown: { title: 'That didn’t work', message: 'Nothing has been lost. Please try again.' },
+  UnlockFailed: {
+    title: 'Your phone couldn’t confirm it’s you',
+    message: 'Try again, or use your phone’s passcode.',
+  },
+  UnlockLockout: {
+    title: 'Too many attempts',
+    message: 'Wait a moment, then try again with your phone’s passcode.',
+  },
 };
 
 /** Returns the words that the writer sees for `error`. */

@@ -10,12 +10,15 @@ import { createDeviceFileExporter } from '@/infrastructure/files/device-file-exp
 import { createDeviceFileSystem } from '@/infrastructure/files/device-file-system';
 import type { FileSystem } from '@/infrastructure/files/file-system';
 import { getJournalDirectoryUri } from '@/infrastructure/files/media-files';
+import { createDeviceReminderScheduler } from '@/infrastructure/notifications/device-reminder-scheduler';
 import { createDevicePdfExporter } from '@/infrastructure/pdf/device-pdf-exporter';
 import { createDevicePhotoLibrary } from '@/infrastructure/photos/device-photo-library';
+import { createDeviceAuthenticator } from '@/infrastructure/platform/device-authenticator';
 import { excludeFromCloudBackup } from '@/infrastructure/platform/device-backup-exclusion';
 import { createDeviceClock } from '@/infrastructure/platform/device-clock';
 import { DeviceDateTimePicker } from '@/infrastructure/platform/device-date-time-picker';
 import { createDeviceNetworkMonitor } from '@/infrastructure/platform/device-network-monitor';
+import { createDeviceScreenProtection } from '@/infrastructure/platform/device-screen-protection';
 import { createDeviceWidgetStore } from '@/infrastructure/widget/device-widget-store';
 
 import type { Services } from './services';
@@ -34,6 +37,7 @@ export function createDeviceServices(): Services {
   return {
     audioPlayer: createDeviceAudioPlayer(),
     audioRecorder: createDeviceAudioRecorder(),
+    authenticator: createDeviceAuthenticator(),
     billing: createDeviceBillingService(clock),
     clock,
     DateTimePicker: DeviceDateTimePicker,
@@ -45,6 +49,8 @@ export function createDeviceServices(): Services {
     openSqlConnection: () => openJournalDatabase(fileSystem),
     pdfExporter: createDevicePdfExporter(),
     photoLibrary: createDevicePhotoLibrary(),
+    reminderScheduler: createDeviceReminderScheduler(clock),
+    screenProtection: createDeviceScreenProtection(),
     widgetStore: createDeviceWidgetStore({ clock, keyValueStore: AsyncStorage }),
   };
 }

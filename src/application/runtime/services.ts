@@ -7,11 +7,14 @@ import type { SqlConnection } from '@/infrastructure/database/sql-database';
 import type { DocumentPicker } from '@/infrastructure/files/document-picker';
 import type { FileExporter } from '@/infrastructure/files/file-exporter';
 import type { FileSystem } from '@/infrastructure/files/file-system';
+import type { ReminderScheduler } from '@/infrastructure/notifications/reminder-scheduler';
+import type { PdfExporter } from '@/infrastructure/pdf/pdf-exporter';
 import type { PhotoLibrary } from '@/infrastructure/photos/photo-library';
+import type { Authenticator } from '@/infrastructure/platform/authenticator';
 import type { Clock } from '@/infrastructure/platform/clock';
 import type { DateTimePickerProps } from '@/infrastructure/platform/date-time-picker';
 import type { NetworkMonitor } from '@/infrastructure/platform/network-monitor';
-import type { PdfExporter } from '@/infrastructure/pdf/pdf-exporter';
+import type { ScreenProtection } from '@/infrastructure/platform/screen-protection';
 import type { KeyValueStore } from '@/infrastructure/storage/key-value-store';
 import type { WidgetStore } from '@/infrastructure/widget/widget-store';
 
@@ -19,6 +22,7 @@ import type { WidgetStore } from '@/infrastructure/widget/widget-store';
 export interface Services {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  authenticator: Authenticator;
   billing: BillingService;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
@@ -30,5 +34,7 @@ export interface Services {
   openSqlConnection: () => Promise<SqlConnection>;
   pdfExporter: PdfExporter;
   photoLibrary: PhotoLibrary;
+  reminderScheduler: ReminderScheduler;
+  screenProtection: ScreenProtection;
   widgetStore: WidgetStore;
 }

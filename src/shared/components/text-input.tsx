@@ -1,6 +1,7 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { Platform, TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
+import { useIsCovered } from '@/shared/overlay/covered-context';
 import { useActiveColorScheme, useColors } from '@/shared/theme/theme';
 import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/shared/theme/typography';
 
@@ -22,6 +23,8 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
+  // Under the lock screen, autoFocus must not open the keyboard.
+  const isCovered = useIsCovered();
   return (
     <NativeTextInput
       aria-label={label}
@@ -42,6 +45,7 @@ export function TextInput({
         style,
       ]}
       {...props}
+      {...(isCovered && { readOnly: true })}
     />
   );
 }
