@@ -50,8 +50,13 @@ export function formatPeriod(point: SeriesPoint, interval: SeriesInterval): stri
   return formatDateRange(point, PERIOD_FORMATS[interval]);
 }
 
+/** Rounds half up to one decimal. `toFixed` alone would format 2.05 as "2.0". */
+export function formatScore(averageScore: number): string {
+  return (Math.round(averageScore * 10) / 10).toFixed(1);
+}
+
 export function formatAverage({ averageScore, checkInCount }: SeriesPoint): string {
-  return `${averageScore.toFixed(1)} of 5, from ${formatCount(checkInCount, 'check-in')}`;
+  return `${formatScore(averageScore)} of 5, from ${formatCount(checkInCount, 'check-in')}`;
 }
 
 export function describePoint(point: SeriesPoint, interval: SeriesInterval): string {
