@@ -111,6 +111,7 @@ describe('purchase', () => {
   it.each([
     ['ERR_USER_CANCELLED', 'Cancelled'],
     ['ERR_NETWORK', 'Offline'],
+    ['ERR_PURCHASE_NOT_ALLOWED', 'PermissionDenied'],
     ['ERR_PRODUCT_NOT_FOUND', 'NotFound'],
     ['ERR_STORE', 'Unknown'],
   ])('maps the native error %s to %s', async (nativeCode, expectedCode) => {

@@ -145,6 +145,7 @@ describe('purchase', () => {
     ['ERR_USER_CANCELLED', 'Cancelled'],
     ['ERR_NETWORK', 'Offline'],
     ['ERR_SERVICE_UNAVAILABLE', 'Offline'],
+    ['ERR_PURCHASE_NOT_ALLOWED', 'PermissionDenied'],
     ['ERR_PRODUCT_NOT_FOUND', 'NotFound'],
     ['ERR_STORE', 'Unknown'],
     ['ERR_MISSING_ACTIVITY', 'Unknown'],

@@ -10,6 +10,7 @@ const ERROR_CODES = new Map<unknown, ErrorCode>([
   ['ERR_USER_CANCELLED', 'Cancelled'],
   ['ERR_NETWORK', 'Offline'],
   ['ERR_SERVICE_UNAVAILABLE', 'Offline'],
+  ['ERR_PURCHASE_NOT_ALLOWED', 'PermissionDenied'],
   ['ERR_PRODUCT_NOT_FOUND', 'NotFound'],
 ]);
 
