@@ -2,13 +2,15 @@ import type { ErrorMessage } from '@/application/errors/error-messages';
 import { getErrorCode } from '@/domain/app-error';
 import { STORE_NAME } from '@/infrastructure/billing/store-products';
 
+export const OFFLINE_RETRY_MESSAGE = 'Check your connection, then try again.';
+
 /** Returns what the writer can do about a failed store request. */
 export function getRetryMessage(error: unknown): string {
   switch (getErrorCode(error)) {
     case 'Cancelled':
       return 'Nothing has changed. You can try again any time.';
     case 'Offline':
-      return 'Check your connection, then try again.';
+      return OFFLINE_RETRY_MESSAGE;
     case 'PermissionDenied':
       return `Check that you’re signed in to ${STORE_NAME} and can make purchases there, then try again.`;
     default:

@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/application/runtime/runtime';
 import { getErrorCode } from '@/domain/app-error';
 import type { SubscriptionPlan } from '@/infrastructure/billing/billing-service';
+
+import { useIsConnected } from './use-is-connected';
 
 export type PlansState =
   { status: 'loading' } | { status: 'loaded'; plans: SubscriptionPlan[] } | UnavailablePlansState;
@@ -17,13 +18,6 @@ interface Plans {
   reloadPlans: () => void;
 }
 
-function useIsConnected(): boolean {
-  const { networkMonitor } = useRuntime();
-  const [isConnected, setIsConnected] = useState(true);
-  useEffect(() => networkMonitor.addConnectionListener(setIsConnected), [networkMonitor]);
-  return isConnected;
-}
-
 /** Requests the plans on mount, and again when the connection returns. */
 export function usePlans(): Plans {
   const { billing } = useRuntime();
@@ -34,12 +28,11 @@ export function usePlans(): Plans {
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: ['subscription-plans'],
+    queryKey: ['subscription-plans', isConnected],
     queryFn: () => billing.getPlans(),
     enabled: isConnected,
     // Prices depend on the store account, so they are not cached between visits.
     gcTime: 0,
-    staleTime: 0,
     // The phone reports a connection slightly before requests succeed on it.
     retry: (retryCount, failure) => retryCount === 0 && getErrorCode(failure) === 'Offline',
     throwOnError: false,

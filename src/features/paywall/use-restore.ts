@@ -4,7 +4,8 @@ import { useRuntime } from '@/application/runtime/runtime';
 import { STORE_NAME } from '@/infrastructure/billing/store-products';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
-import { getRetryMessage } from './billing-messages';
+import { getRetryMessage, OFFLINE_RETRY_MESSAGE } from './billing-messages';
+import { useIsConnected } from './use-is-connected';
 
 interface Restore {
   isRestoring: boolean;
@@ -14,10 +15,13 @@ interface Restore {
 export function useRestore(): Restore {
   const { entitlementStore } = useRuntime();
   const { showDialog, showToast } = useOverlay();
+  const isConnected = useIsConnected();
   const mutation = useMutation({ mutationFn: entitlementStore.getState().restorePurchases });
 
   function showResult(isPremium: boolean): void {
     if (isPremium) return showToast('Premium is restored');
+    // Offline, Google Play answers from a cache that can lack the subscription.
+    if (!isConnected) return showFailure(OFFLINE_RETRY_MESSAGE);
     showDialog({
       icon: 'history',
       title: 'Nothing to restore',
@@ -26,11 +30,11 @@ export function useRestore(): Restore {
     });
   }
 
-  function showFailure(error: unknown): void {
+  function showFailure(message: string): void {
     showDialog({
       icon: 'info',
       title: 'Restore didn’t finish',
-      message: getRetryMessage(error),
+      message,
       actions: [{ label: 'Try again', onPress: restorePurchases }],
       dismissLabel: 'Not now',
     });
@@ -38,7 +42,10 @@ export function useRestore(): Restore {
 
   function restorePurchases(): void {
     // These callbacks do not run after unmount, so no late dialog opens over another screen.
-    mutation.mutate(undefined, { onSuccess: showResult, onError: showFailure });
+    mutation.mutate(undefined, {
+      onSuccess: showResult,
+      onError: (error) => showFailure(getRetryMessage(error)),
+    });
   }
 
   return { isRestoring: mutation.isPending, restorePurchases };
