@@ -64,6 +64,12 @@ describe('offline', () => {
   );
 });
 
+describe('empty', () => {
+  it('lists no plans', async () => {
+    expect(await createBilling('empty').getPlans()).toEqual([]);
+  });
+});
+
 describe('refused', () => {
   it('rejects a purchase with Cancelled', async () => {
     await expect(createBilling('refused').purchase('yearly')).rejects.toMatchObject({

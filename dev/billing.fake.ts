@@ -11,6 +11,7 @@ export const BILLING_MODES = [
   'loaded', // Not subscribed; a purchase succeeds.
   'slow', // As `loaded`, with each call delayed by SLOW_RESPONSE_MS.
   'offline', // Each call rejects with `Offline`.
+  'empty', // The store lists no plans.
   'refused', // A purchase rejects with `Cancelled`.
   'premium', // Already subscribed.
   'pending', // A purchase awaits approval; a change to `premium` approves it.
@@ -50,7 +51,7 @@ export class FakeBillingService implements BillingService {
 
   async getPlans(): Promise<SubscriptionPlan[]> {
     await this.simulateRequest();
-    return PLANS;
+    return this.mode === 'empty' ? [] : PLANS;
   }
 
   async purchase(planId: string): Promise<PurchaseResult> {
