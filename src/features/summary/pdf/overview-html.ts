@@ -1,0 +1,83 @@
+import { type Html, html } from '@/domain/html';
+import type { TherapistSummary } from '@/domain/therapist-summary';
+import { INTERVAL_CAPTIONS } from '@/features/journey/series-labels';
+import {
+  type CountTable,
+  describeCheckIns,
+  listCountTables,
+  listMoodStatistics,
+  type MoodStatistic,
+  SUMMARY_LABELS,
+} from '@/features/summary/summary-labels';
+import { formatDateRange } from '@/shared/format/date-format';
+import { SPRIG_HEIGHT, SPRIG_PATHS, SPRIG_WIDTH } from '@/shared/illustrations/sprig-paths';
+
+import { renderChartSvg } from './chart-svg';
+
+const SPRIG_SVG = html`
+  <svg
+    class="sprig"
+    aria-hidden="true"
+    width="39"
+    height="65"
+    viewBox="0 0 ${SPRIG_WIDTH} ${SPRIG_HEIGHT}"
+  >
+    <path d="${SPRIG_PATHS.backLeaves}" opacity="0.7" />
+    <path d="${SPRIG_PATHS.frontLeaves}" />
+    <path d="${SPRIG_PATHS.stem}" class="stem" />
+  </svg>
+`;
+
+function renderStatistic({ label, value, checkInText, rangeText }: MoodStatistic): Html {
+  return html`
+    <div>
+      <p>${label}</p>
+      <p class="average">${value}</p>
+      <p class="caption">${checkInText}</p>
+      <p class="caption">${rangeText}</p>
+    </div>
+  `;
+}
+
+function renderCountTable({ title, caption, rows }: CountTable): Html {
+  const tableRows = rows.map(
+    ({ label, count, fraction }) => html`
+      <tr>
+        <th scope="row">${label}</th>
+        <td><div class="bar" style="width: ${fraction * 100}%"></div></td>
+        <td class="count">${count}</td>
+      </tr>
+    `,
+  );
+  return html`
+    <div>
+      <h2>${title}</h2>
+      <p class="caption">${caption}</p>
+      <table>
+        ${tableRows}
+      </table>
+    </div>
+  `;
+}
+
+/** The overview has a bounded height, so it always fits on the first page. */
+export function renderOverview(summary: TherapistSummary): Html {
+  const { moodSeries, range } = summary;
+  return html`
+    <header>
+      <div>
+        <h1>${SUMMARY_LABELS.title}</h1>
+        <p>${formatDateRange(range, 'longDate')}</p>
+      </div>
+      ${SPRIG_SVG}
+    </header>
+    <section class="columns">${listMoodStatistics(summary).map(renderStatistic)}</section>
+    <figure>
+      ${moodSeries && renderChartSvg(moodSeries)}
+      <figcaption class="caption">
+        ${describeCheckIns(summary)} ${moodSeries && INTERVAL_CAPTIONS[moodSeries.interval]}
+      </figcaption>
+    </figure>
+    <section class="columns">${listCountTables(summary).map(renderCountTable)}</section>
+  `;
+}
