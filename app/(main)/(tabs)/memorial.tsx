@@ -1,0 +1,1 @@
+export { MemorialScreen as default } from '@/features/memorial/memorial-screen';

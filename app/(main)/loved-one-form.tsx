@@ -1,0 +1,1 @@
+export { LovedOneFormScreen as default } from '@/features/memorial/form/loved-one-form-screen';

@@ -1,0 +1,1 @@
+export { LovedOneScreen as default } from '@/features/memorial/page/loved-one-screen';

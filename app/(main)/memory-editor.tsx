@@ -1,0 +1,1 @@
+export { MemoryEditorScreen as default } from '@/features/memorial/editor/memory-editor-screen';

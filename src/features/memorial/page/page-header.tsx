@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { LovedOne } from '@/domain/loved-one';
+import { Cover } from '@/features/memorial/cover/cover';
+import { formatLifeDates } from '@/features/memorial/memorial-text';
+import { Chip } from '@/shared/components/chip';
+import { IconButton } from '@/shared/components/icon-button';
+import { Text } from '@/shared/components/text';
+import { SPACING } from '@/shared/theme/metrics';
+
+interface PageHeaderProps {
+  lovedOne: LovedOne;
+  coverHeight: number;
+  onPickCover: () => void;
+  onAddMemory: () => void;
+}
+
+export function PageHeader({
+  lovedOne,
+  coverHeight,
+  onPickCover,
+  onAddMemory,
+}: PageHeaderProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const datesText = formatLifeDates(lovedOne, 'day');
+  return (
+    <>
+      <View>
+        <Cover lovedOne={lovedOne} height={coverHeight} topInset={insets.top} />
+        {!lovedOne.coverPhotoPath && (
+          <View style={styles.coverButton}>
+            <Chip icon="photo" label="Cover" aria-label="Add a cover photo" onPress={onPickCover} />
+          </View>
+        )}
+      </View>
+      <View style={styles.identity}>
+        <View style={styles.nameRow}>
+          <View style={styles.titles}>
+            {lovedOne.relationship !== '' && (
+              <Text variant="eyebrow" color="accent">
+                {lovedOne.relationship}
+              </Text>
+            )}
+            <Text role="heading" variant="display">
+              {lovedOne.name}
+            </Text>
+          </View>
+          <IconButton icon="add" label="Add a memory" tone="primary" onPress={onAddMemory} />
+        </View>
+        {datesText !== '' && (
+          <Text variant="caption" color="textMuted">
+            {datesText}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  coverButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.sm },
+  identity: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.gutter },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  titles: { flex: 1, gap: 6 },
+});
