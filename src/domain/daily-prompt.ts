@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, getDayNumber } from './calendar-date';
+import { selectProgramPrompt, type StartedProgram } from './program-progress';
 import type { Prompt } from './prompt';
 import type { Settings } from './settings';
 
@@ -10,6 +11,8 @@ export interface PromptSelectionState {
   /** The date of the latest saved entry for each answered prompt id. */
   lastAnsweredDates: ReadonlyMap<string, CalendarDate>;
   settings: Pick<Settings, 'lastPromptDate' | 'todayPromptId'>;
+  /** Empty when the plan locks programs. */
+  startedPrograms: readonly StartedProgram[];
 }
 
 function rotatePrompts(prompts: readonly Prompt[], startIndex: number): Prompt[] {
@@ -47,4 +50,9 @@ export function selectDailyPrompt(state: PromptSelectionState, date: CalendarDat
 export function selectNextPrompt(state: PromptSelectionState, date: CalendarDate): Prompt {
   const currentIndex = state.prompts.indexOf(selectDailyPrompt(state, date));
   return findEligiblePrompt(rotatePrompts(state.prompts, currentIndex).slice(1), state, date);
+}
+
+/** Returns the prompt that Today and the widget show on `date`. */
+export function selectPromptForDate(state: PromptSelectionState, date: CalendarDate): Prompt {
+  return selectProgramPrompt(state.startedPrograms, date) ?? selectDailyPrompt(state, date);
 }

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { type CalendarDate, calendarDateSchema } from './calendar-date';
+import { addDays, type CalendarDate, calendarDateSchema } from './calendar-date';
+import { type PromptSelectionState, selectPromptForDate } from './daily-prompt';
+
+const UPCOMING_DAY_COUNT = 60;
 
 export const datedPromptSchema = z.object({ date: calendarDateSchema, text: z.string() });
 
@@ -10,6 +13,17 @@ export interface WidgetPrompts {
   /** The text for the date of the last write, or `null` before the first write. */
   prompt: string | null;
   upcomingPrompts: readonly DatedPrompt[];
+}
+
+/** Returns the prompts of the dates after `currentDate`, assuming that `state` does not change. */
+export function listUpcomingPrompts(
+  state: PromptSelectionState,
+  currentDate: CalendarDate,
+): DatedPrompt[] {
+  return Array.from({ length: UPCOMING_DAY_COUNT }, (_, index) => {
+    const date = addDays(currentDate, index + 1);
+    return { date, text: selectPromptForDate(state, date).text };
+  });
 }
 
 /**

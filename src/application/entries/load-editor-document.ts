@@ -1,10 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import type { Runtime } from '@/application/runtime/runtime';
 import { findPrompt } from '@/content/find-prompt';
+import { findProgram } from '@/content/programs/programs';
 import { createDraftFromEntry, createEmptyDraft, type Draft } from '@/domain/draft';
 import type { Entry } from '@/domain/entry';
+import { isProgramLocked } from '@/domain/program';
 import { findEntry } from '@/infrastructure/database/entry-repository';
 import { getCurrentDate, getCurrentTimestamp } from '@/infrastructure/platform/clock';
 import { findDraft } from '@/infrastructure/storage/draft-repository';
@@ -21,16 +24,25 @@ export interface EditorDocument {
   savedEntry: Entry | null;
 }
 
+/** Returns `null` if `promptId` is unknown or belongs to a program that the plan locks. */
+function resolvePromptId(runtime: Runtime, promptId: string | undefined): string | null {
+  const prompt = findPrompt(promptId);
+  const program = findProgram(prompt?.programId);
+  if (program && isProgramLocked(getCurrentPlanAccess(runtime), program)) return null;
+  return prompt?.id ?? null;
+}
+
 function createNewDocument(
-  { clock }: Runtime,
+  runtime: Runtime,
   { promptId, lovedOneId }: EditorTarget,
 ): EditorDocument {
+  const { clock } = runtime;
   const initialDraft = createEmptyDraft({
     id: randomUUID(),
     createdAt: getCurrentTimestamp(clock),
     entryDate: getCurrentDate(clock),
     // Both ids come from a URL.
-    promptId: findPrompt(promptId)?.id ?? null,
+    promptId: resolvePromptId(runtime, promptId),
     lovedOneId: z.uuid().safeParse(lovedOneId).data ?? null,
   });
   return { status: 'available', initialDraft, savedEntry: null };

@@ -1,5 +1,6 @@
 import { writeMoodScore } from '@/application/mood/mood-operations';
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
+import { recordProgramAnswer } from '@/application/programs/program-operations';
 import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
 import { type Draft, resolveMoodScore } from '@/domain/draft';
@@ -36,7 +37,7 @@ async function applyDraftMood(
   return writeMoodScore(transaction, { date: draft.entryDate, score, updatedAt: now });
 }
 
-/** Stores `draft` as an entry. The quota check, the entry and its mood share one transaction. */
+/** Stores `draft` as an entry, in one transaction with its quota check, mood and program day. */
 export async function saveJournalEntry(runtime: Runtime, draft: Draft): Promise<void> {
   const now = getCurrentTimestamp(runtime.clock);
   await runtime.database.runTransaction(async (transaction) => {
@@ -52,8 +53,12 @@ export async function saveJournalEntry(runtime: Runtime, draft: Draft): Promise<
       moodLogId: await applyDraftMood(transaction, draft, now),
       isDraft: false,
     });
-    if (savedEntry) await updateEntry(transaction, entry);
-    else await insertEntries(transaction, [entry]);
+    if (savedEntry) {
+      await updateEntry(transaction, entry);
+    } else {
+      await insertEntries(transaction, [entry]);
+      await recordProgramAnswer(runtime, transaction, entry.promptId);
+    }
   });
   // The entry is committed. A draft that remains has its id, so saving it again adds nothing.
   await deleteDraft(runtime.keyValueStore, draft.id).catch(() => undefined);

@@ -1,45 +1,57 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { useRuntime } from '@/application/runtime/runtime';
 import { useOperation } from '@/application/runtime/use-operation';
-import { useScreenQuery } from '@/application/runtime/use-screen-query';
-import { updateSettings, useSettings } from '@/application/settings/settings';
-import { DAILY_PROMPTS } from '@/content/daily-prompts';
-import { selectDailyPrompt, selectNextPrompt } from '@/domain/daily-prompt';
+import { updateSettings } from '@/application/settings/settings';
+import { selectDailyPrompt, selectNextPrompt, selectPromptForDate } from '@/domain/daily-prompt';
+import { findCurrentProgram, type StartedProgram } from '@/domain/program-progress';
 import type { Prompt } from '@/domain/prompt';
 
-import { readLastAnsweredDates } from './read-last-answered-dates';
+import { usePromptSelectionState } from './use-prompt-selection-state';
 
 export interface TodayPrompt {
   prompt: Prompt;
+  /** The program that `prompt` belongs to, if any. */
+  currentProgram: StartedProgram | undefined;
   isAnswered: boolean;
   pinNextPrompt: () => void;
 }
 
-/** Returns the day's prompt and pins it, so that answering it does not replace it. */
-export function useTodayPrompt(): TodayPrompt | undefined {
+/** Pins `promptId` to the current date, so that answering it does not replace it. */
+function useDailyPromptPin(promptId: string | undefined): void {
   const runtime = useRuntime();
   const currentDate = useCurrentDate();
-  const settings = useSettings();
-  const settingsUpdate = useOperation(updateSettings);
-  const lastAnsweredDates = useScreenQuery(['lastAnsweredDates'], readLastAnsweredDates);
-  const state = lastAnsweredDates && { prompts: DAILY_PROMPTS, lastAnsweredDates, settings };
-  const prompt = state && selectDailyPrompt(state, currentDate);
-  const isPinned = settings.lastPromptDate === currentDate && settings.todayPromptId === prompt?.id;
+  const { settings, isCorrupt } = useStore(runtime.settingsStore);
+  const isPinned = settings.lastPromptDate === currentDate && settings.todayPromptId === promptId;
 
   useEffect(() => {
-    if (!prompt || isPinned) return;
+    if (promptId === undefined || isPinned || isCorrupt) return;
     // The prompt is derived from the date, so it is still shown if the write fails.
-    updateSettings(runtime, { lastPromptDate: currentDate, todayPromptId: prompt.id }).catch(
+    updateSettings(runtime, { lastPromptDate: currentDate, todayPromptId: promptId }).catch(
       () => undefined,
     );
-  }, [runtime, currentDate, prompt, isPinned]);
+  }, [runtime, currentDate, promptId, isPinned, isCorrupt]);
+}
 
-  if (!state || !prompt) return undefined;
+export function useTodayPrompt(): TodayPrompt | undefined {
+  const currentDate = useCurrentDate();
+  const settingsUpdate = useOperation(updateSettings);
+  const state = usePromptSelectionState();
+  useDailyPromptPin(state && selectDailyPrompt(state, currentDate).id);
+
+  if (!state) return undefined;
+  const prompt = selectPromptForDate(state, currentDate);
+  const currentProgram = findCurrentProgram(state.startedPrograms, currentDate);
+  // A program's own date applies, because an answer from before a restart does not count.
+  const answeredDate = currentProgram
+    ? currentProgram.progress.lastAnsweredOn
+    : state.lastAnsweredDates.get(prompt.id);
   return {
     prompt,
-    isAnswered: state.lastAnsweredDates.get(prompt.id) === currentDate,
+    currentProgram,
+    isAnswered: answeredDate === currentDate,
     pinNextPrompt: () =>
       settingsUpdate.mutate({
         lastPromptDate: currentDate,

@@ -4,17 +4,25 @@ import { StyleSheet } from 'react-native';
 import type { TodayPrompt } from '@/application/prompts/use-today-prompt';
 import { PROMPT_THEME_LABELS } from '@/content/labels';
 import { openEditor } from '@/features/editor/open-editor';
+import { openProgram } from '@/features/programs/open-program';
 import { Button } from '@/shared/components/button';
 import { HeroCard } from '@/shared/components/hero-card';
 import { Text } from '@/shared/components/text';
 import { WrappingRow } from '@/shared/components/wrapping-row';
 import { SPACING } from '@/shared/theme/metrics';
 
-export function PromptCard({ prompt, isAnswered, pinNextPrompt }: TodayPrompt): ReactNode {
+export function PromptCard({
+  prompt,
+  currentProgram,
+  isAnswered,
+  pinNextPrompt,
+}: TodayPrompt): ReactNode {
   return (
     <HeroCard>
       <Text variant="eyebrow" color="onHeroMuted">
-        {PROMPT_THEME_LABELS[prompt.theme]}
+        {currentProgram
+          ? `Day ${prompt.programDay} of ${currentProgram.program.lengthDays}`
+          : PROMPT_THEME_LABELS[prompt.theme]}
         {isAnswered && ' · Written'}
       </Text>
       <Text aria-live="polite" variant="title" color="onHero" style={styles.prompt}>
@@ -27,8 +35,21 @@ export function PromptCard({ prompt, isAnswered, pinNextPrompt }: TodayPrompt): 
           tone="heroPrimary"
           onPress={() => openEditor({ promptId: prompt.id })}
         />
-        <Button label="Another prompt" tone="heroOutline" onPress={pinNextPrompt} />
+        {currentProgram ? (
+          <Button
+            label="See program"
+            tone="heroOutline"
+            onPress={() => openProgram(currentProgram.program.id)}
+          />
+        ) : (
+          <Button label="Another prompt" tone="heroOutline" onPress={pinNextPrompt} />
+        )}
       </WrappingRow>
+      {currentProgram?.progress.status === 'finished' && (
+        <Text variant="caption" color="onHeroMuted">
+          That was the last day. The daily prompt returns tomorrow.
+        </Text>
+      )}
     </HeroCard>
   );
 }

@@ -1,0 +1,1 @@
+export { ProgramListScreen as default } from '@/features/programs/program-list-screen';
