@@ -42,7 +42,7 @@ export const COMPLICATED_RELATIONSHIP_PROGRAM = defineProgram({
       theme: 'emotions',
       text: 'List every feeling you have had since, including the ones you don’t say aloud.',
       guidance:
-        'Relief, anger, guilt and nothing at all are common after a difficult relationship. So is being sadder than you expected. Join them with “and,” and let each one stand.',
+        'Relief, anger, guilt and nothing at all are common after a difficult relationship. So is being sadder than you expected. Put an “and” between them, and let each one stand.',
     },
     {
       title: 'What you needed',
