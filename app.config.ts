@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { version } from './package.json';
 
@@ -40,6 +41,28 @@ const REQUIRED_REASON_APIS = {
   UserDefaults: ['CA92.1', '1C8F.1'],
 };
 
+const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
+  fonts: [
+    './node_modules/@expo-google-fonts/dm-mono/400Regular/DMMono_400Regular.ttf',
+    './node_modules/@expo-google-fonts/newsreader/400Regular/Newsreader_400Regular.ttf',
+  ],
+  widgets: [
+    {
+      name: 'PromptWidget',
+      label: 'Today’s prompt',
+      description: 'The day’s prompt, and never anything you write.',
+      previewImage: './assets/widget-preview.png',
+      minWidth: '110dp',
+      minHeight: '80dp',
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+      // Android's minimum. There is no midnight event, so the prompt changes at the next update.
+      updatePeriodMillis: 1_800_000,
+    },
+  ],
+};
+
 const config: ExpoConfig = {
   name: 'Rosemary',
   slug: 'rosemary',
@@ -53,6 +76,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
+    // The widget extension inherits the App Group, whose defaults hold the prompts.
+    entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -90,6 +115,8 @@ const config: ExpoConfig = {
       // Notifee's Android core is in no public Maven repository, only in its npm package.
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    '@bacons/apple-targets',
+    ['react-native-android-widget', ANDROID_WIDGETS],
     './plugins/with-android-backup-rules.ts',
   ],
 };

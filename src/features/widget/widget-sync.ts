@@ -11,8 +11,9 @@ import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
 /**
  * Writes the widget's prompts at launch, on foreground, at midnight and when their selection
  * changes. It needs no screen and writes no settings, so it also runs while the journal is locked.
+ * As a component, its updates do not render the navigator again.
  */
-export function useWidgetSync(): void {
+export function WidgetSync(): null {
   const { widgetStore } = useRuntime();
   const currentDate = useCurrentDate();
   const state = usePromptSelectionState();
@@ -33,4 +34,6 @@ export function useWidgetSync(): void {
   useAppStateListener((appState) => {
     if (appState === 'active') writePrompts();
   });
+
+  return null;
 }

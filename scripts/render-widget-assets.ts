@@ -1,0 +1,48 @@
+// Regenerates the iOS widget's watermark and Android's widget picker image from the theme:
+//   npx tsx scripts/render-widget-assets.ts
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { chromium } from '@playwright/test';
+
+import { createSprigSvg } from '@/infrastructure/widget/sprig-svg';
+import { COLORS } from '@/shared/theme/colors';
+import { RADIUS, SPACING } from '@/shared/theme/metrics';
+
+import playwrightConfig from '../playwright.config';
+
+const SPRIG_PATH = 'targets/prompt-widget/Assets.xcassets/sprig.imageset/sprig.svg';
+const PREVIEW_PATH = 'assets/widget-preview.png';
+const PREVIEW_TEXT = 'What has changed that no one else would notice?';
+
+const { hero, highlight, onHero, onHeroMuted } = COLORS.light;
+
+function createFontFace(family: string, fontPath: string): string {
+  const data = readFileSync(`node_modules/@expo-google-fonts/${fontPath}`, 'base64');
+  return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${data}) }`;
+}
+
+const PREVIEW_HTML = `<!doctype html><style>
+  ${createFontFace('Newsreader', 'newsreader/400Regular/Newsreader_400Regular.ttf')}
+  ${createFontFace('DMMono', 'dm-mono/400Regular/DMMono_400Regular.ttf')}
+  main { position: fixed; inset: 0; overflow: hidden; padding: ${SPACING.gutter}px;
+    border-radius: ${RADIUS.hero}px; background: ${hero} }
+  svg { position: absolute; top: 0; right: 0; height: 100% }
+  div { position: absolute; top: 0; right: ${SPACING.xl}px; width: 48px; height: 4px;
+    background: ${highlight} }
+  h1 { margin: 0; font: 12px/16px DMMono; letter-spacing: 1.3px; color: ${onHeroMuted} }
+  p { margin: ${SPACING.md}px 0 0; font: 24px/30px Newsreader; color: ${onHero} }
+</style><main>${createSprigSvg(onHero)}<div></div><h1>ROSEMARY</h1><p>${PREVIEW_TEXT}</p></main>`;
+
+async function renderPreviewImage(): Promise<void> {
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
+  const page = await browser.newPage({
+    viewport: { width: 320, height: 150 },
+    deviceScaleFactor: 2,
+  });
+  await page.setContent(PREVIEW_HTML);
+  await page.screenshot({ path: PREVIEW_PATH, omitBackground: true });
+  await browser.close();
+}
+
+writeFileSync(SPRIG_PATH, createSprigSvg(onHero));
+void renderPreviewImage();
