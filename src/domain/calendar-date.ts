@@ -34,8 +34,13 @@ export function getDayNumber(date: CalendarDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
+/** Returns the four digits of the year. */
+export function getYear(date: CalendarDate): string {
+  return date.slice(0, 4);
+}
+
 export function isSameYear(first: CalendarDate, second: CalendarDate): boolean {
-  return first.slice(0, 4) === second.slice(0, 4);
+  return getYear(first) === getYear(second);
 }
 
 export function getMonthRange(date: CalendarDate): DateRange {

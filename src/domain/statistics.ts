@@ -9,3 +9,9 @@ export interface EmotionCount {
   emotion: string;
   count: number;
 }
+
+export interface EntryTotals {
+  entryCount: number;
+  /** The number of days with at least one entry. */
+  entryDayCount: number;
+}

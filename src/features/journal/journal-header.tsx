@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
@@ -20,6 +21,7 @@ export function JournalHeader(): ReactNode {
           : 'Only on this phone'
       }
     >
+      <IconButton icon="calendar" label="Calendar" onPress={() => router.navigate('/calendar')} />
       <IconButton icon="edit" label="New entry" tone="primary" onPress={openEditor} />
     </TabHeader>
   );

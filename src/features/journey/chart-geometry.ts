@@ -1,6 +1,6 @@
 import { MOOD_SCORES } from '@/domain/mood-log';
 
-export const SCORE_ROW_HEIGHT = 34;
+const SCORE_ROW_HEIGHT = 34;
 export const PLOT_HEIGHT = SCORE_ROW_HEIGHT * MOOD_SCORES.length;
 
 /** Centers each score in its row. */
@@ -17,4 +17,9 @@ export function convertPositionToOffset(position: number, plotWidth: number): nu
 
 export function convertOffsetToPosition(offset: number, plotWidth: number): number {
   return MIN_POSITION + (offset / plotWidth) * (MAX_POSITION - MIN_POSITION);
+}
+
+/** Returns the distance from the top of the plot. */
+export function convertScoreToOffset(score: number): number {
+  return (SCORE_DOMAIN[1] - score) * SCORE_ROW_HEIGHT;
 }

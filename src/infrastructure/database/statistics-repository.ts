@@ -1,9 +1,14 @@
-import type { DateRange } from '@/domain/calendar-date';
+import type { CalendarDate, DateRange } from '@/domain/calendar-date';
 import { GRIEF_STAGES } from '@/domain/entry';
 import type { MoodPoint } from '@/domain/mood-series';
-import type { EmotionCount, StageCount } from '@/domain/statistics';
+import type { EmotionCount, EntryTotals, StageCount } from '@/domain/statistics';
 
 import type { SqlExecutor } from './sql-database';
+import { countRows, queryFirstRow } from './sql-statements';
+
+export function countMoodLogs(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, 'mood_logs');
+}
 
 /** Returns the check-ins in date order. */
 export function listMoodPoints(
@@ -46,4 +51,40 @@ export function listEmotionCounts(
      LIMIT ?`,
     [startDate, endDate, limit],
   );
+}
+
+export async function getEntryTotals(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<EntryTotals> {
+  const totals = await queryFirstRow<EntryTotals>(
+    executor,
+    `SELECT count(*) AS entryCount, count(DISTINCT entry_date) AS entryDayCount
+     FROM entries WHERE entry_date BETWEEN ? AND ?`,
+    [startDate, endDate],
+  );
+  return totals ?? { entryCount: 0, entryDayCount: 0 };
+}
+
+/** Omits the days without an entry. */
+export function listDayEntryCounts(
+  executor: SqlExecutor,
+  { startDate, endDate }: DateRange,
+): Promise<{ date: CalendarDate; count: number }[]> {
+  return executor.queryRows(
+    `SELECT entry_date AS date, count(*) AS count
+     FROM entries WHERE entry_date BETWEEN ? AND ?
+     GROUP BY entry_date`,
+    [startDate, endDate],
+  );
+}
+
+/** Returns the years that have a check-in or an entry, in ascending order. */
+export async function listRecordYears(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.queryRows<{ year: string }>(
+    `SELECT substr(date, 1, 4) AS year FROM mood_logs
+     UNION SELECT substr(entry_date, 1, 4) FROM entries
+     ORDER BY year`,
+  );
+  return rows.map(({ year }) => year);
 }

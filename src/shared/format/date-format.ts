@@ -25,6 +25,8 @@ const formatters: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
 function getFormatter(name: FormatName): Intl.DateTimeFormat {
   return (formatters[name] ??= new Intl.DateTimeFormat(undefined, {
     ...FORMAT_OPTIONS[name],
+    // Month ranges are Gregorian, so their names must be too, whatever the locale's calendar is.
+    calendar: 'gregory',
     timeZone: 'UTC',
   }));
 }
