@@ -6,6 +6,7 @@ import { useNotifications } from '@/application/reminder/use-notifications';
 import { LockGate } from '@/features/lock/lock-gate';
 import { RootNavigator } from '@/features/navigation/root-navigator';
 import { PlaybackLifecycle } from '@/features/voice/playback-lifecycle';
+import { WidgetSync } from '@/features/widget/widget-sync';
 import { OverlayHost } from '@/shared/overlay/overlay-host';
 
 export default function RootLayout(): ReactNode {
@@ -13,11 +14,14 @@ export default function RootLayout(): ReactNode {
   useEntitlementRefresh();
   useNotifications();
   return (
-    <LockGate>
-      <OverlayHost>
-        <RootNavigator />
-        <PlaybackLifecycle />
-      </OverlayHost>
-    </LockGate>
+    <>
+      <WidgetSync />
+      <LockGate>
+        <OverlayHost>
+          <RootNavigator />
+          <PlaybackLifecycle />
+        </OverlayHost>
+      </LockGate>
+    </>
   );
 }

@@ -12,6 +12,7 @@ import { createStyleHook } from '@/shared/theme/theme';
 const TABS: readonly { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Today', icon: 'today' },
   { routeName: 'journal', label: 'Journal', icon: 'journal' },
+  { routeName: 'journey', label: 'Journey', icon: 'journey' },
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

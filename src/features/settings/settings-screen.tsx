@@ -4,6 +4,7 @@ import { EraseRow } from '@/features/erase/erase-row';
 import { LockRows } from '@/features/lock/lock-rows';
 import { SubscriptionSection } from '@/features/paywall/subscription-section';
 import { ReminderRows } from '@/features/reminder/reminder-rows';
+import { WidgetSection } from '@/features/widget/widget-section';
 import { RowGroup } from '@/shared/components/row-group';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
         <ReminderRows />
       </RowGroup>
       <AppearanceSection />
+      <WidgetSection />
       <SubscriptionSection />
       <Section title="Your journal">
         <RowGroup>

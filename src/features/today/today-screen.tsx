@@ -5,6 +5,7 @@ import { useCurrentDate } from '@/application/date/use-current-date';
 import { useTodayPrompt } from '@/application/prompts/use-today-prompt';
 import { openEditor } from '@/features/editor/open-editor';
 import { MoodCheckIn } from '@/features/mood/mood-check-in';
+import { ProgramsRow } from '@/features/programs/programs-row';
 import { IconButton } from '@/shared/components/icon-button';
 import { ListRow } from '@/shared/components/list-row';
 import { RowGroup } from '@/shared/components/row-group';
@@ -34,6 +35,7 @@ export function TodayScreen(): ReactNode {
       <RowGroup>
         <LatestDraftRow />
         <ListRow icon="note" label="Write without a prompt" onPress={openEditor} />
+        <ProgramsRow currentProgram={todayPrompt.currentProgram} />
       </RowGroup>
       <QuotaBanner />
     </Screen>
