@@ -12,7 +12,7 @@ import { BrowserBillingService } from './stand-ins/browser-billing-service';
 import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
 import { createBrowserDocumentPicker } from './stand-ins/browser-document-picker';
 import { createBrowserFileExporter } from './stand-ins/browser-file-exporter';
-import { createBrowserFileSystem } from './stand-ins/browser-file-system';
+import { type BrowserFileSystem, createBrowserFileSystem } from './stand-ins/browser-file-system';
 import { createBrowserPdfExporter } from './stand-ins/browser-pdf-exporter';
 import { createBrowserPhotoLibrary } from './stand-ins/browser-photo-library';
 import {
@@ -28,7 +28,11 @@ const clock: Clock = {
   getUtcOffsetMinutes: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
 };
 
-export async function createPreviewServices(parameters: PreviewParameters): Promise<Services> {
+export type PreviewServices = Services & { fileSystem: BrowserFileSystem };
+
+export async function createPreviewServices(
+  parameters: PreviewParameters,
+): Promise<PreviewServices> {
   const isStorageFull = parameters.storage === 'full';
   const fileSystem = await createBrowserFileSystem({ isStorageFull });
   fileSystem.onJournalDirectoryDeleted = deleteBrowserDatabase;

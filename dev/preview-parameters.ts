@@ -19,6 +19,7 @@ export const SEED_NAMES = ['none', 'empty', 'sample', 'large'] as const;
 const parametersSchema = z.object({
   seed: z.enum(SEED_NAMES).optional(),
   seedEntryCount: z.coerce.number().int().nonnegative().default(10_000),
+  seedPhotoCount: z.coerce.number().int().nonnegative().default(0),
   billing: z.enum(STAND_IN_MODES.billing).default('loaded'),
   unlock: z.enum(STAND_IN_MODES.unlock).default('success'),
   photos: z.enum(STAND_IN_MODES.photos).default('granted'),

@@ -1,17 +1,18 @@
 import { eraseStoredData } from '@/application/erase/erase-stored-data';
-import type { Services } from '@/application/runtime/services';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { initializeDatabase } from '@/infrastructure/database/initialize-database';
 import { writeSettings } from '@/infrastructure/storage/settings-repository';
+import type { PreviewServices } from '@dev/create-preview-services';
 import type { PreviewParameters } from '@dev/preview-parameters';
 
 import { insertGeneratedJournal } from './generated-journal';
 import { insertSampleJournal } from './sample-journal';
+import { insertSampleMemories } from './seed-memories';
 
 /** Replaces all stored data with the journal that `seed` names. */
 export async function seedJournal(
-  services: Services,
-  { seed, seedEntryCount }: PreviewParameters,
+  services: PreviewServices,
+  { seed, seedEntryCount, seedPhotoCount }: PreviewParameters,
 ): Promise<void> {
   await eraseStoredData(services);
   if (seed === 'none') return;
@@ -21,6 +22,7 @@ export async function seedJournal(
   await database.runTransaction(async (transaction) => {
     if (seed === 'sample') await insertSampleJournal(transaction, services.clock);
     if (seed === 'large') await insertGeneratedJournal(transaction, services.clock, seedEntryCount);
+    if (seed !== 'empty') await insertSampleMemories(transaction, services, seedPhotoCount);
   });
   await database.closeConnection();
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, type FieldPathByValue, type FieldValues, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { Draft } from '@/domain/draft';
 import { countCharacters, formatNumber } from '@/domain/text';
 import { Text } from '@/shared/components/text';
 import { SPACING } from '@/shared/theme/metrics';
@@ -10,14 +9,19 @@ import { SPACING } from '@/shared/theme/metrics';
 /** The counter appears at this fraction of `maxLength`. */
 const VISIBILITY_THRESHOLD = 0.9;
 
-interface LengthCounterProps {
-  control: Control<Draft>;
-  name: 'title' | 'body';
+interface LengthCounterProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
   label: string;
   maxLength: number;
 }
 
-export function LengthCounter({ control, name, label, maxLength }: LengthCounterProps): ReactNode {
+export function LengthCounter<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  maxLength,
+}: LengthCounterProps<Values>): ReactNode {
   const length = countCharacters(useWatch({ control, name }));
   if (length < maxLength * VISIBILITY_THRESHOLD) return null;
   return (

@@ -10,13 +10,13 @@ import { ListRow } from '@/shared/components/list-row';
 import { RowGroup } from '@/shared/components/row-group';
 import { SPACING } from '@/shared/theme/metrics';
 
-/** Says how many entries are older than the plan shows. */
-export function HiddenEntriesRow(): ReactNode {
+/** Says how many entries are older than the plan shows, of all or of those linked to `lovedOneId`. */
+export function HiddenEntriesRow({ lovedOneId }: { lovedOneId?: string }): ReactNode {
   const { earliestVisibleDate } = usePlanAccess();
   const hiddenEntryCount = useScreenQuery(
-    ['hiddenEntryCount', earliestVisibleDate],
+    ['hiddenEntryCount', earliestVisibleDate, lovedOneId],
     async ({ database }) =>
-      earliestVisibleDate ? countEntriesBefore(database, earliestVisibleDate) : 0,
+      earliestVisibleDate ? countEntriesBefore(database, earliestVisibleDate, lovedOneId) : 0,
   );
   if (!hiddenEntryCount) return null;
   return (

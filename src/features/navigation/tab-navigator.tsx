@@ -13,6 +13,7 @@ const TABS: readonly { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: 'Today', icon: 'today' },
   { routeName: 'journal', label: 'Journal', icon: 'journal' },
   { routeName: 'journey', label: 'Journey', icon: 'journey' },
+  { routeName: 'memorial', label: 'Memorial', icon: 'memorial' },
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

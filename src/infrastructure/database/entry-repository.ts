@@ -65,8 +65,14 @@ export function countEntriesCreatedBetween(
   return countRows(executor, 'entries WHERE created_at >= ? AND created_at < ?', [start, end]);
 }
 
-export function countEntriesBefore(executor: SqlExecutor, date: CalendarDate): Promise<number> {
-  return countRows(executor, 'entries WHERE entry_date < ?', [date]);
+export function countEntriesBefore(
+  executor: SqlExecutor,
+  date: CalendarDate,
+  lovedOneId?: string,
+): Promise<number> {
+  return lovedOneId
+    ? countRows(executor, 'entries WHERE loved_one_id = ? AND entry_date < ?', [lovedOneId, date])
+    : countRows(executor, 'entries WHERE entry_date < ?', [date]);
 }
 
 export interface PromptAnswer {
