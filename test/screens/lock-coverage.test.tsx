@@ -49,7 +49,7 @@ describe('the lock', () => {
     await openDeepLink('/editor');
 
     const options = { includeHiddenElements: true };
-    expect(screen.getByRole('button', { name: 'Save', ...options })).toBeDisabled();
+    expect(screen.getByText('Save', options)).toBeDisabled();
     expect(screen.getByLabelText('Entry text', options)).toHaveProp('readOnly', true);
   });
 

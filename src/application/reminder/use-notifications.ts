@@ -11,6 +11,12 @@ function refreshSchedule(runtime: Runtime): void {
   syncNotifications(runtime).catch(() => undefined);
 }
 
+function openToday(): void {
+  // dismissTo needs a stack to pop, and does not switch tabs without one.
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
+}
+
 /** Refreshes the schedule at launch and on foreground, and opens Today on a notification press. */
 export function useNotifications(): void {
   const runtime = useRuntime();
@@ -20,8 +26,5 @@ export function useNotifications(): void {
     if (appState === 'active') refreshSchedule(runtime);
   });
 
-  useEffect(
-    () => runtime.reminderScheduler.addPressListener(() => router.dismissTo('/')),
-    [runtime],
-  );
+  useEffect(() => runtime.reminderScheduler.addPressListener(openToday), [runtime]);
 }

@@ -1,10 +1,8 @@
-import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { createDeviceScreenProtection } from './device-screen-protection';
 
 jest.mock('expo-screen-capture', () => ({
-  __esModule: true,
   allowScreenCaptureAsync: jest.fn(),
   disableAppSwitcherProtectionAsync: jest.fn(),
   enableAppSwitcherProtectionAsync: jest.fn(),
@@ -12,7 +10,7 @@ jest.mock('expo-screen-capture', () => ({
 }));
 
 function listNativeCalls() {
-  return Object.entries(ScreenCapture).flatMap(([name, { mock }]) =>
+  return Object.entries(jest.requireMock('expo-screen-capture')).flatMap(([name, { mock }]) =>
     mock.calls.map((args) => [name, ...args]),
   );
 }
