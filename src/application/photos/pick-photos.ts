@@ -1,6 +1,5 @@
 import type { Runtime } from '@/application/runtime/runtime';
-import { photoTargetSchema } from '@/domain/memory-item';
-import { deleteTemporaryFiles } from '@/infrastructure/files/temporary-files';
+import { type PhotoTarget, photoTargetSchema } from '@/domain/memory-item';
 import { readStoredValue, writeStoredValue } from '@/infrastructure/storage/key-value-store';
 
 import {
@@ -32,29 +31,19 @@ export async function pickAndImportPhotos(
   return importPhotos(runtime, photos, request);
 }
 
-/**
- * Runs once per launch. Imports an interrupted pick, or returns null if there is none, and then
- * deletes the temporary files of earlier launches.
- */
+/** Returns the target of a pick that was open when the app last stopped, or null. */
+export async function readPendingTarget({ keyValueStore }: Runtime): Promise<PhotoTarget | null> {
+  return (await readStoredValue(keyValueStore, PENDING_TARGET_KEY, photoTargetSchema)).value;
+}
+
+/** Imports the photos of an interrupted pick. Returns null if there is none. */
 export async function recoverPendingPick(
   runtime: Runtime,
   options: Omit<PhotoImportRequest, 'target'> = {},
 ): Promise<PhotoImportResult | null> {
-  const { fileSystem, keyValueStore, photoLibrary } = runtime;
-  try {
-    const { value: target } = await readStoredValue(
-      keyValueStore,
-      PENDING_TARGET_KEY,
-      photoTargetSchema,
-    );
-    if (!target) return null;
-    await clearPendingTarget(runtime);
-    return await importPhotos(runtime, await photoLibrary.getPendingPhotos(), {
-      ...options,
-      target,
-    });
-  } finally {
-    // The next launch repeats a deletion that fails.
-    await deleteTemporaryFiles(fileSystem).catch(() => undefined);
-  }
+  const target = await readPendingTarget(runtime);
+  if (!target) return null;
+  await clearPendingTarget(runtime);
+  const photos = await runtime.photoLibrary.getPendingPhotos();
+  return importPhotos(runtime, photos, { ...options, target });
 }

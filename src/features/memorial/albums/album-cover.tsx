@@ -22,11 +22,11 @@ export function AlbumCover({ photoPaths }: { photoPaths: readonly string[] }): R
   }
   return (
     <View style={styles.frame}>
-      <MediaImage mediaPath={mainPath} style={styles.mainPhoto} />
+      <MediaImage mediaPath={mainPath} isThumbnail style={styles.mainPhoto} />
       {sidePaths.length === 2 && (
         <View style={styles.sideColumn}>
           {sidePaths.map((path) => (
-            <MediaImage key={path} mediaPath={path} style={styles.sidePhoto} />
+            <MediaImage key={path} mediaPath={path} isThumbnail style={styles.sidePhoto} />
           ))}
         </View>
       )}

@@ -19,19 +19,16 @@ export function CardFooter({ item }: { item: MemoryItem }): ReactNode {
           {addedDateText}
         </Text>
       </View>
-      <MemoryMenuButton item={item} tone="muted" />
+      <View style={styles.menu}>
+        <MemoryMenuButton item={item} tone="muted" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margins align the button's icon, not its touch target, with the card's padding.
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginRight: -10,
-    marginVertical: -SPACING.xs,
-  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
+  // The negative margins align the button's icon, not its touch target, with the card's padding.
+  menu: { marginRight: -10, marginVertical: -SPACING.md },
 });

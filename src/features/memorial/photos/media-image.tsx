@@ -15,6 +15,8 @@ interface MediaImageProps extends Pick<ImageProps, 'onLoad'> {
   /** Without a label the image is decorative. */
   label?: string;
   contentFit?: 'cover' | 'contain';
+  /** Decodes at the displayed size on iOS, so that a grid holds no full-size bitmaps. */
+  isThumbnail?: boolean;
   /** Replaces the placeholder that a missing or unreadable file shows. */
   fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -24,6 +26,7 @@ export function MediaImage({
   mediaPath,
   label,
   contentFit = 'cover',
+  isThumbnail,
   fallback,
   style,
   onLoad,
@@ -52,6 +55,7 @@ export function MediaImage({
           contentPosition={isCropped ? CROP_POSITION : 'center'}
           // An uncropped photo can be zoomed, which needs its full resolution.
           allowDownscaling={isCropped}
+          enforceEarlyResizing={isThumbnail}
           recyclingKey={mediaPath}
           style={StyleSheet.absoluteFill}
           onLoad={onLoad}

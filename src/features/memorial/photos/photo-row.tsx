@@ -9,7 +9,7 @@ import { RADIUS } from '@/shared/theme/metrics';
 
 import { MediaImage } from './media-image';
 
-export const MEMORY_GAP = 8;
+export const MEMORY_GAP = 10;
 
 function PhotoTile({ photo, aspectRatio }: { photo: PhotoItem; aspectRatio: number }): ReactNode {
   const addedDateText = useAddedDateText(photo.createdAt);
@@ -19,7 +19,7 @@ function PhotoTile({ photo, aspectRatio }: { photo: PhotoItem; aspectRatio: numb
       style={styles.tile}
       onPress={() => openPhotoViewer(photo.id)}
     >
-      <MediaImage mediaPath={photo.filePath} style={[styles.image, { aspectRatio }]} />
+      <MediaImage mediaPath={photo.filePath} isThumbnail style={[styles.image, { aspectRatio }]} />
     </Touchable>
   );
 }
@@ -39,5 +39,5 @@ export function PhotoRow({ photos }: { photos: readonly PhotoItem[] }): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: MEMORY_GAP },
   tile: { flex: 1 },
-  image: { borderRadius: RADIUS.control },
+  image: { borderRadius: RADIUS.card },
 });

@@ -20,7 +20,8 @@ type ImportOperation = (
 ) => Promise<PhotoImportResult | null>;
 
 export interface PhotoImport {
-  startImport: () => void;
+  /** Resolves when the import ends. A failure is shown, not thrown. */
+  startImport: () => Promise<void>;
   stopImport: () => void;
   isPending: boolean;
   /** Null until the picker has delivered its photos. */
@@ -65,7 +66,7 @@ export function usePhotoImport(operation: ImportOperation): PhotoImport {
     });
   }
 
-  const { mutate, isPending } = useOperation(
+  const { mutateAsync, isPending } = useOperation(
     (runtime) => {
       abortControllerRef.current = new AbortController();
       const { signal } = abortControllerRef.current;
@@ -77,8 +78,8 @@ export function usePhotoImport(operation: ImportOperation): PhotoImport {
   );
 
   return {
-    startImport: () => {
-      if (!isPending) mutate();
+    startImport: async () => {
+      if (!isPending) await mutateAsync().catch(() => undefined);
     },
     stopImport: () => abortControllerRef.current?.abort(),
     isPending,
