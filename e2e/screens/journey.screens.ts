@@ -39,7 +39,7 @@ defineScreenState('journey-ten-years', `/journey?${TEN_YEARS_QUERY}`, async (pag
 });
 
 defineScreenState('journey-empty', '/journey?seed=empty', (page) =>
-  page.getByText('Your days will take shape here').waitFor(),
+  page.getByText('Your days, over time').waitFor(),
 );
 
 defineScreenState('journey-two-points', '/?seed=empty', async (page) => {

@@ -6,6 +6,7 @@ import type { MoodSeries } from '@/domain/mood-series';
 import { MoodIcon } from '@/features/mood/mood-icon';
 import { Text } from '@/shared/components/text';
 import { SPACING } from '@/shared/theme/metrics';
+import { useColors } from '@/shared/theme/theme';
 
 import { convertPositionToOffset, PLOT_HEIGHT } from './chart-geometry';
 import { listAxisTicks } from './series-labels';
@@ -14,9 +15,20 @@ const TICK_LABEL_WIDTH = 100;
 
 export function ScoreAxis(): ReactNode {
   return (
-    <View style={styles.scoreAxis}>
+    <View style={styles.scoreRows}>
       {MOOD_SCORES.map((score) => (
         <MoodIcon key={score} score={score} size={20} />
+      ))}
+    </View>
+  );
+}
+
+export function GridLines(): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.scoreRows}>
+      {MOOD_SCORES.map((score) => (
+        <View key={score} style={[styles.gridLine, { backgroundColor: colors.border }]} />
       ))}
     </View>
   );
@@ -50,11 +62,12 @@ export function TimeAxis({ series, width }: { series: MoodSeries; width: number 
 }
 
 const styles = StyleSheet.create({
-  scoreAxis: {
+  scoreRows: {
     height: PLOT_HEIGHT,
     flexDirection: 'column-reverse',
     justifyContent: 'space-around',
   },
+  gridLine: { height: 1 },
   timeAxis: { height: 16, marginTop: SPACING.sm },
   tickLabel: { position: 'absolute' },
 });

@@ -23,7 +23,7 @@ export function JourneyCards({ range }: { range: DateRange }): ReactNode {
     return (
       <>
         <EmptyState
-          title={isNewJournal ? 'Your days will take shape here' : 'No line for these days'}
+          title={isNewJournal ? 'Your days, over time' : 'No line for these days'}
           message={
             isNewJournal
               ? 'After two check-ins, a line shows how the days have felt.'

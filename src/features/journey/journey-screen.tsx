@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
@@ -8,17 +7,15 @@ import {
   JOURNEY_RANGE_NAMES,
   type JourneyRangeName,
 } from '@/domain/journey-range';
-import { isDateVisible, isFeatureLocked } from '@/domain/plan-access';
-import { openPaywall } from '@/features/paywall/open-paywall';
-import { Button } from '@/shared/components/button';
+import { isDateVisible } from '@/domain/plan-access';
 import { Screen } from '@/shared/components/screen';
 import { type Segment, SegmentedControl } from '@/shared/components/segmented-control';
 import { TabHeader } from '@/shared/components/tab-header';
 import { formatDateRange } from '@/shared/format/date-format';
-import { RADIUS } from '@/shared/theme/metrics';
 
 import { JourneyCards } from './journey-cards';
 import { LockedRangeCard } from './locked-range-card';
+import { SummaryButton } from './summary-button';
 
 const RANGE_LABELS: Record<JourneyRangeName, string> = {
   week: '7 days',
@@ -44,25 +41,12 @@ export function JourneyScreen(): ReactNode {
       : segment;
   }
 
-  function openSummary(): void {
-    if (isFeatureLocked(access, 'summary')) openPaywall('summary');
-    else router.navigate('/summary');
-  }
-
   const header = (
     <TabHeader
       title="Journey"
       eyebrow={rangeName === 'all' ? 'From the start' : formatDateRange(range, 'shortDayMonth')}
     >
-      <Button
-        label="Summary"
-        accessibilityHint="Makes a summary for your therapist"
-        icon="document"
-        tone="accent"
-        isCompact
-        style={{ borderRadius: RADIUS.pill }}
-        onPress={openSummary}
-      />
+      <SummaryButton />
     </TabHeader>
   );
 

@@ -5,7 +5,7 @@ import type { MoodSeries } from '@/domain/mood-series';
 import { Text } from '@/shared/components/text';
 import { SPACING } from '@/shared/theme/metrics';
 
-import { ScoreAxis, TimeAxis } from './chart-axes';
+import { GridLines, ScoreAxis, TimeAxis } from './chart-axes';
 import { PLOT_HEIGHT } from './chart-geometry';
 import { MoodPlot } from './mood-plot';
 import { describeSeries, INTERVAL_CAPTIONS } from './series-labels';
@@ -31,6 +31,7 @@ export function MoodChart({ series, renderOverlay }: MoodChartProps): ReactNode 
             style={styles.plot}
             onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
           >
+            <GridLines />
             {plotWidth > 0 && (
               <>
                 <View style={styles.canvas}>

@@ -2,7 +2,6 @@ import { Circle, DashPathEffect, Group } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { Area, CartesianChart, Line, type PointsArray } from 'victory-native';
 
-import { MOOD_SCORES } from '@/domain/mood-log';
 import { type MoodSeries, roundScore, type SeriesPoint } from '@/domain/mood-series';
 import { getMoodToken } from '@/features/mood/mood-options';
 import { useColors } from '@/shared/theme/theme';
@@ -34,6 +33,7 @@ export const MoodPlot = memo(function MoodPlot({ series, width }: MoodPlotProps)
   const { runs } = series;
   const data = runs.flat().map(({ position, averageScore }) => ({ position, averageScore }));
   const dotRadius = data.length <= MAX_LARGE_DOT_COUNT ? 4.5 : 3.25;
+  const lineWidth = data.length <= MAX_DOT_COUNT ? 2 : 1.25;
   return (
     <CartesianChart
       data={data}
@@ -41,9 +41,8 @@ export const MoodPlot = memo(function MoodPlot({ series, width }: MoodPlotProps)
       yKeys={['averageScore']}
       domain={{ x: POSITION_DOMAIN, y: SCORE_DOMAIN }}
       explicitSize={{ width, height: PLOT_HEIGHT }}
-      yAxis={[
-        { tickValues: [...MOOD_SCORES], lineColor: colors.border, lineWidth: 1, labelOffset: 0 },
-      ]}
+      // GridLines replaces the axis that victory-native draws by default.
+      yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
     >
       {({ xScale, yScale, chartBounds }) => {
         const projectPoints = (points: SeriesPoint[]): PointsArray =>
@@ -75,7 +74,12 @@ export const MoodPlot = memo(function MoodPlot({ series, width }: MoodPlotProps)
                   curveType="monotoneX"
                   opacity={0.09}
                 />
-                <Line points={points} curveType="monotoneX" strokeJoin="round" strokeWidth={2} />
+                <Line
+                  points={points}
+                  curveType="monotoneX"
+                  strokeJoin="round"
+                  strokeWidth={lineWidth}
+                />
               </Group>
             ))}
             {listDottedPoints(runs).map(({ startDate, position, averageScore }) => {

@@ -51,7 +51,9 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={color}
-                maxFontSizeMultiplier={1.5}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
               >
                 {segment.label}
               </Text>
@@ -67,23 +69,24 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyleHook((colors) => ({
   control: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: 3,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  touchTarget: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingVertical: 3 },
+  touchTarget: { flexGrow: 1, flexShrink: 1, minWidth: 56, paddingVertical: 3 },
   segment: {
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE - 6,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     borderRadius: 9,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.accent },
 }));
