@@ -20,7 +20,7 @@ defineScreenState('summary-entries', SAMPLE_URL, async (page) => {
 });
 
 defineScreenState('summary-bodies', SAMPLE_URL, async (page) => {
-  await getControl(page, 'switch', 'Include what I wrote').click();
+  await getControl(page, 'switch', /^Include what I wrote/).click();
   await scrollToText(page, 'Uncheck any');
 });
 

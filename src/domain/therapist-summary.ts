@@ -50,7 +50,7 @@ export interface TherapistSummary {
   secondHalfMood: PeriodMood;
   /** `null` when the chart is turned off or has no point. */
   moodSeries: MoodSeries | null;
-  /** The stages of `entries`, highest count first. */
+  /** The number of `entries` for every stage, zero included, highest first. */
   stageCounts: StageCount[];
   emotionCounts: EmotionCount[];
   note: string;
@@ -72,9 +72,7 @@ function countStages(entries: SummaryEntry[]): StageCount[] {
   return GRIEF_STAGES.map((stage) => ({
     stage,
     count: entries.filter((entry) => entry.stage === stage).length,
-  }))
-    .filter(({ count }) => count > 0)
-    .sort((first, second) => second.count - first.count);
+  })).sort((first, second) => second.count - first.count);
 }
 
 /** An excluded entry is omitted from the stage counts as well as from the list. */

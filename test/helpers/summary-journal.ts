@@ -1,3 +1,5 @@
+import { buildTherapistSummary } from '@/domain/therapist-summary';
+
 import { createEntry, createMoodLog } from './records';
 
 /** Five entries and five check-ins in the 14 days that end on 2027-03-15. */
@@ -18,14 +20,19 @@ export const SUMMARY_JOURNAL = {
   ],
 };
 
-export function createSummaryRecords(fields = {}) {
-  return {
+export function buildSummary(recordFields, options = {}) {
+  const records = {
     range: { startDate: '2027-03-02', endDate: '2027-03-15' },
     hasBodies: true,
     entries: [],
     moodPoints: [],
     emotionCounts: [],
     note: '',
-    ...fields,
+    ...recordFields,
   };
+  return buildTherapistSummary(records, {
+    includesChart: true,
+    excludedEntryIds: new Set(),
+    ...options,
+  });
 }

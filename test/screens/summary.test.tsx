@@ -70,7 +70,7 @@ describe('the selection', () => {
   it('adds the bodies to the preview and the PDF', async () => {
     const services = await renderSummaryScreen();
 
-    await pressControl('switch', 'Include what I wrote');
+    await pressControl('switch', /^Include what I wrote/);
 
     expect(screen.getByText('She tapped the rim twice.')).toBeOnTheScreen();
     expect(await exportHtml(services)).toContain('She tapped the rim twice.');
@@ -90,10 +90,12 @@ describe('the selection', () => {
     const services = await renderSummaryScreen();
 
     await pressControl('checkbox', /Her coat/);
-    await pressControl('switch', 'Include what I wrote');
+    await pressControl('switch', /^Include what I wrote/);
 
     expect(screen.getByRole('checkbox', { name: /Her coat/ })).not.toBeChecked();
-    expect(await exportHtml(services)).not.toMatch(/Her coat|Mar 12, 2027|Depression|shopping/);
+    expect(stripTags(await exportHtml(services))).not.toMatch(
+      /Her coat|Mar 12, 2027|Depression 1|shopping/,
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isSummaryEmpty, type TherapistSummary } from '@/domain/therapist-summary';
@@ -7,10 +7,12 @@ import { Button } from '@/shared/components/button';
 import { WrappingRow } from '@/shared/components/wrapping-row';
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { SPACING } from '@/shared/theme/metrics';
+import { createStyleHook } from '@/shared/theme/theme';
 
 import { useSummaryExport } from './use-summary-export';
 
 export function ExportButtons({ summary }: { summary: TherapistSummary | undefined }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { pendingMethod, startExport } = useSummaryExport(summary);
   const isDisabled = !summary || isSummaryEmpty(summary) || pendingMethod !== null;
@@ -38,6 +40,11 @@ export function ExportButtons({ summary }: { summary: TherapistSummary | undefin
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
-});
+const useStyles = createStyleHook((colors) => ({
+  footer: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -43,6 +43,9 @@ export function SelectionRows({ selection, note, onChange }: SelectionRowsProps)
         <SwitchRow
           icon="text"
           label="Include what I wrote"
+          description={
+            selection.includesBodies ? 'The full text is shown' : 'Only titles are shown'
+          }
           value={selection.includesBodies}
           onChange={(includesBodies) => onChange({ includesBodies })}
         />

@@ -2,6 +2,7 @@ import { MOOD_LABELS, STAGE_LABELS } from '@/content/labels';
 import { countDays, isSameYear } from '@/domain/calendar-date';
 import { formatCount, formatNumber } from '@/domain/text';
 import type { PeriodMood, TherapistSummary } from '@/domain/therapist-summary';
+import { formatScore } from '@/features/journey/series-labels';
 import { formatDateRange } from '@/shared/format/date-format';
 
 /** The words that the preview and the PDF have in common. */
@@ -22,8 +23,7 @@ export interface MoodStatistic {
 export interface CountTable {
   title: string;
   caption: string;
-  /** `fraction` is `count` relative to the highest count in the table. */
-  rows: { label: string; count: number; fraction: number }[];
+  rows: { label: string; count: number }[];
 }
 
 export function listMoodStatistics(summary: TherapistSummary): MoodStatistic[] {
@@ -31,8 +31,7 @@ export function listMoodStatistics(summary: TherapistSummary): MoodStatistic[] {
   const formatName = isSameYear(startDate, endDate) ? 'shortDayMonth' : 'shortDate';
   const createStatistic = (label: string, mood: PeriodMood): MoodStatistic => ({
     label,
-    // toFixed alone rounds 2.05 down, because its binary value is slightly less.
-    value: mood.averageScore === null ? '–' : (Math.round(mood.averageScore * 10) / 10).toFixed(1),
+    value: mood.averageScore === null ? '–' : formatScore(mood.averageScore),
     checkInText:
       mood.checkInCount === 0 ? 'No check-ins' : formatCount(mood.checkInCount, 'check-in'),
     rangeText: mood.range && formatDateRange(mood.range, formatName),
@@ -49,28 +48,20 @@ export function describeCheckIns({ overallMood, range }: TherapistSummary): stri
   return `Checked in on ${coverage}. Mood runs from 1 (${MOOD_LABELS[1]}) to 5 (${MOOD_LABELS[5]}).`;
 }
 
-/** `counts` must be in descending order. */
-function addFractions(counts: { label: string; count: number }[]): CountTable['rows'] {
-  const highestCount = counts[0]?.count ?? 0;
-  return counts.map((row) => ({ ...row, fraction: row.count / highestCount }));
-}
-
-/** Omits a table that has no rows. */
+/** Omits a table in which nothing was counted. */
 export function listCountTables({ stageCounts, emotionCounts }: TherapistSummary): CountTable[] {
   return [
     {
       title: 'Stages',
       caption: 'Entries, by the writer’s own tags',
-      rows: addFractions(
-        stageCounts.map(({ stage, count }) => ({ label: STAGE_LABELS[stage], count })),
-      ),
+      rows: stageCounts.map(({ stage, count }) => ({ label: STAGE_LABELS[stage], count })),
     },
     {
       title: 'Frequent feelings',
       caption: 'Days on which each was named',
-      rows: addFractions(emotionCounts.map(({ emotion, count }) => ({ label: emotion, count }))),
+      rows: emotionCounts.map(({ emotion, count }) => ({ label: emotion, count })),
     },
-  ].filter(({ rows }) => rows.length > 0);
+  ].filter(({ rows }) => rows.some(({ count }) => count > 0));
 }
 
 export function formatEntryCount({ entries }: TherapistSummary): string {

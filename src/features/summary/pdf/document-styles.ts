@@ -127,6 +127,7 @@ export const DOCUMENT_STYLES = css`
   }
   .count {
     width: 26pt;
+    padding-right: 8pt;
     text-align: right;
   }
   .bar {

@@ -40,12 +40,13 @@ function renderStatistic({ label, value, checkInText, rangeText }: MoodStatistic
 }
 
 function renderCountTable({ title, caption, rows }: CountTable): Html {
+  const maxCount = Math.max(...rows.map(({ count }) => count));
   const tableRows = rows.map(
-    ({ label, count, fraction }) => html`
+    ({ label, count }) => html`
       <tr>
         <th scope="row">${label}</th>
-        <td><div class="bar" style="width: ${fraction * 100}%"></div></td>
         <td class="count">${count}</td>
+        <td><div class="bar" style="width: ${(count / maxCount) * 100}%"></div></td>
       </tr>
     `,
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CountChart } from '@/features/journey/count-chart';
 import { MoodChart } from '@/features/journey/mood-chart';
 import {
   describeCheckIns,
@@ -10,7 +11,6 @@ import {
   SUMMARY_LABELS,
 } from '@/features/summary/summary-labels';
 import type { SummaryPreview } from '@/features/summary/use-summary-preview';
-import { Tag } from '@/shared/components/tag';
 import { Text } from '@/shared/components/text';
 import { formatDateRange } from '@/shared/format/date-format';
 import { SPACING } from '@/shared/theme/metrics';
@@ -63,11 +63,10 @@ export function PreviewOverview({ preview }: { preview: SummaryPreview }): React
       </PageSection>
       {listCountTables(summary).map(({ title, caption, rows }) => (
         <PageSection key={title} title={title} caption={caption}>
-          <View style={styles.counts}>
-            {rows.map(({ label, count }) => (
-              <Tag key={label} label={`${label} ${count}`} />
-            ))}
-          </View>
+          <CountChart
+            rows={rows}
+            description={rows.map(({ label, count }) => `${label}: ${count}`).join('. ')}
+          />
         </PageSection>
       ))}
       {summary.note !== '' && (
@@ -89,5 +88,4 @@ const styles = StyleSheet.create({
   titles: { gap: 2, paddingBottom: 14 },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   statistic: { flexGrow: 1, minWidth: '28%' },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });
