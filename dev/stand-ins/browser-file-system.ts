@@ -29,6 +29,14 @@ export class BrowserFileSystem extends MemoryFileSystem<Blob> {
     await this.writeContent(uri, blob);
   }
 
+  async readBytes(uri: string): Promise<Uint8Array> {
+    return new Uint8Array(await this.readBlob(uri).arrayBuffer());
+  }
+
+  async writeBytes(uri: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    await this.writeBlob(uri, new Blob([bytes]));
+  }
+
   async readFileHeader(uri: string, byteCount: number): Promise<Uint8Array> {
     return new Uint8Array(await this.readBlob(uri).slice(0, byteCount).arrayBuffer());
   }
@@ -42,7 +50,7 @@ export class BrowserFileSystem extends MemoryFileSystem<Blob> {
   }
 
   async computeMd5(uri: string): Promise<string> {
-    return bytesToHex(md5(new Uint8Array(await this.readBlob(uri).arrayBuffer())));
+    return bytesToHex(md5(await this.readBytes(uri)));
   }
 
   async getFreeBytes(): Promise<number> {
