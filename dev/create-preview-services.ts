@@ -21,6 +21,7 @@ import {
   deleteBrowserDatabase,
 } from './stand-ins/browser-storage';
 import { createBrowserWidgetStore } from './stand-ins/browser-widget-store';
+import { createZipJsArchiver } from './stand-ins/zip-js-archiver';
 
 const clock: Clock = {
   getEpochMs: () => Date.now(),
@@ -37,6 +38,7 @@ export async function createPreviewServices(
   const fileSystem = await createBrowserFileSystem({ isStorageFull });
   fileSystem.onJournalDirectoryDeleted = deleteBrowserDatabase;
   return {
+    archiver: createZipJsArchiver(fileSystem),
     audioPlayer: createDeviceAudioPlayer(),
     audioRecorder: createBrowserAudioRecorder(fileSystem, parameters.microphone),
     authenticator: new FakeAuthenticator(parameters.unlock),

@@ -1,23 +1,31 @@
 export type ErrorCode =
+  | 'BackupTooLarge'
   | 'Cancelled'
+  | 'DamagedBackup'
   | 'EmptyFile'
   | 'EraseIncomplete'
   | 'FileTooLarge'
+  | 'InvalidBackupRecord'
   | 'MicrophoneUnavailable'
+  | 'NewerBackupFormat'
   | 'NewerSchema'
+  | 'NotABackup'
   | 'NotFound'
   | 'Offline'
   | 'PasscodeRequired'
   | 'PermissionDenied'
   | 'PremiumRequired'
   | 'QuotaExceeded'
+  | 'ReadableCopySelected'
   | 'RecordingFailed'
   | 'StorageFull'
   | 'TooManyEmotions'
   | 'Unknown'
   | 'UnlockFailed'
   | 'UnlockLockout'
-  | 'UnplayableAudio';
+  | 'UnplayableAudio'
+  | 'UnsafeArchivePath'
+  | 'WrongPassword';
 
 /** A failure that the app can explain. `message` is technical and never holds journal content. */
 export class AppError extends Error {

@@ -3,6 +3,7 @@ import { FakeBillingService } from '@dev/billing.fake';
 import { FakeNetworkMonitor } from '@dev/network-monitor.fake';
 import { FakeReminderScheduler } from '@dev/reminder-scheduler.fake';
 import { FakeScreenProtection } from '@dev/screen-protection.fake';
+import { createZipJsArchiver } from '@dev/stand-ins/zip-js-archiver';
 import { FakeAudioPlayer } from '@test/fakes/audio-player.fake';
 import { FakeAudioRecorder } from '@test/fakes/audio-recorder.fake';
 import { FakeClock } from '@test/fakes/clock.fake';
@@ -23,6 +24,7 @@ export function createFakeServices({ now, timeZone, billingMode = 'loaded', unlo
   const sqlConnection = createMemoryConnection();
   fileSystem.onJournalDirectoryDeleted = sqlConnection.deleteDatabase;
   return {
+    archiver: createZipJsArchiver(fileSystem),
     audioPlayer: new FakeAudioPlayer(fileSystem),
     audioRecorder: new FakeAudioRecorder(clock, fileSystem),
     authenticator: new FakeAuthenticator(unlockResult),

@@ -7,7 +7,17 @@ export interface ErrorMessage {
 }
 
 export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
+  BackupTooLarge: {
+    title: 'This backup needs more room',
+    message:
+      'It holds more than this phone has space for. Free up some room, then try again. Your journal is unchanged.',
+  },
   Cancelled: { title: 'That was canceled', message: 'Nothing has changed. You can try again.' },
+  DamagedBackup: {
+    title: 'This backup is damaged or incomplete',
+    message:
+      'It may have been cut off while copying, or changed since it was made. Download or copy it again, or try another backup. Your journal is unchanged.',
+  },
   EmptyFile: {
     title: 'That file is empty',
     message:
@@ -18,14 +28,28 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     message: 'Some of your data may still be on this phone. Try again to remove the rest.',
   },
   FileTooLarge: { title: 'That file is too large', message: 'Choose a smaller one.' },
+  InvalidBackupRecord: {
+    title: 'Part of this backup can’t be read',
+    message:
+      'Something in it isn’t as Rosemary wrote it, so nothing was restored. Try the original file, or another backup.',
+  },
   MicrophoneUnavailable: {
     title: 'The microphone isn’t available',
     message: 'A call or another app may be using it. Try again in a moment.',
+  },
+  NewerBackupFormat: {
+    title: 'This backup is from a newer Rosemary',
+    message: 'Update the app, then try again. The backup and your journal are unchanged.',
   },
   NewerSchema: {
     title: 'Rosemary needs an update',
     message:
       'Your journal was last opened with a newer version. It is safe, and will open once you update the app.',
+  },
+  NotABackup: {
+    title: 'That isn’t a Rosemary backup',
+    message:
+      'Look for a ZIP file whose name starts with “Rosemary backup”. If it is inside another ZIP, unzip that one first.',
   },
   NotFound: { title: 'This is no longer here', message: 'It may have been deleted.' },
   Offline: { title: 'You’re offline', message: 'Check your connection and try again.' },
@@ -45,6 +69,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   QuotaExceeded: {
     title: 'No free entries left this month',
     message: 'You can still write. Your words will be kept as a draft.',
+  },
+  ReadableCopySelected: {
+    title: 'That is a readable copy',
+    message:
+      'It opens on a computer, but can’t be restored. Look for a file whose name starts with “Rosemary backup”.',
   },
   RecordingFailed: {
     title: 'That take wasn’t recorded',
@@ -71,6 +100,15 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   UnlockLockout: {
     title: 'Too many attempts',
     message: 'Wait a moment, then try again with your phone’s passcode.',
+  },
+  UnsafeArchivePath: {
+    title: 'This file isn’t safe to open',
+    message:
+      'It would put files outside your journal, which a Rosemary backup never does. Nothing was opened.',
+  },
+  WrongPassword: {
+    title: 'That password doesn’t open this backup',
+    message: 'Check capital letters and spaces, then try again.',
   },
 };
 

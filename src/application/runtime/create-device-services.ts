@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDeviceArchiver } from '@/infrastructure/archive/device-archiver';
 import { createDeviceAudioPlayer } from '@/infrastructure/audio/device-audio-player';
 import { createDeviceAudioRecorder } from '@/infrastructure/audio/device-audio-recorder';
 import { createDeviceBillingService } from '@/infrastructure/billing/device-billing-service';
@@ -35,6 +36,7 @@ export function createDeviceServices(): Services {
   const clock = createDeviceClock();
   const fileSystem = createDeviceFileSystem();
   return {
+    archiver: createDeviceArchiver(),
     audioPlayer: createDeviceAudioPlayer(),
     audioRecorder: createDeviceAudioRecorder(),
     authenticator: createDeviceAuthenticator(),

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Archiver } from '@/infrastructure/archive/archiver';
 import type { AudioPlayer } from '@/infrastructure/audio/audio-player';
 import type { AudioRecorder } from '@/infrastructure/audio/audio-recorder';
 import type { BillingService } from '@/infrastructure/billing/billing-service';
@@ -20,6 +21,7 @@ import type { WidgetStore } from '@/infrastructure/widget/widget-store';
 
 /** Everything that differs between a phone, the preview and a test. */
 export interface Services {
+  archiver: Archiver;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   authenticator: Authenticator;

@@ -72,6 +72,9 @@ CREATE TABLE program_progress (
   last_answered_on TEXT
 ) STRICT;
 CREATE UNIQUE INDEX one_active_program ON program_progress (status) WHERE status = 'active';
+
+-- Has a row from the start of a restore until its commit or rollback.
+CREATE TABLE restore_undo_log (json TEXT NOT NULL) STRICT;
 `;
 
 /** The script at index `n` upgrades `user_version` from `n` to `n + 1`. */
