@@ -13,6 +13,9 @@ import type { ReminderScheduler } from './reminder-scheduler';
 
 const ANDROID_CHANNEL = { id: 'reminders', name: 'Reminders' };
 
+/** plugins/with-notification-icon.ts creates this drawable. */
+const ANDROID_ICON_NAME = 'ic_notification';
+
 async function hasPermission(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
@@ -27,8 +30,16 @@ async function requestPermission(): Promise<boolean> {
 
 async function scheduleNotification({ id, epochMs, body }: PlannedNotification): Promise<void> {
   await notifee.createTriggerNotification(
-    // Without pressAction, a tap on Android does not open the app.
-    { id, body, android: { channelId: ANDROID_CHANNEL.id, pressAction: { id: 'default' } } },
+    {
+      id,
+      body,
+      android: {
+        channelId: ANDROID_CHANNEL.id,
+        smallIcon: ANDROID_ICON_NAME,
+        // Without pressAction, a tap does not open the app.
+        pressAction: { id: 'default' },
+      },
+    },
     // The trigger is inexact: `alarmManager` would need the exact-alarm permission.
     { type: TriggerType.TIMESTAMP, timestamp: epochMs },
   );
