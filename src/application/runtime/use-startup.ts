@@ -30,12 +30,16 @@ export function useStartup(services: Services): Startup {
   }, []);
 
   useEffect(() => {
+    let isCurrent = true;
     const runtimePromise = enqueueTask(() => startRuntime(services, restartApp, options));
     runtimePromise.then(
-      (runtime) => setStartupState({ status: 'ready', runtime }),
-      (error: unknown) => setStartupState({ status: 'failed', error }),
+      (runtime) => isCurrent && setStartupState({ status: 'ready', runtime }),
+      (error: unknown) => isCurrent && setStartupState({ status: 'failed', error }),
     );
-    return () => void enqueueTask(() => runtimePromise.then(stopRuntime));
+    return () => {
+      isCurrent = false;
+      void enqueueTask(() => runtimePromise.then(stopRuntime));
+    };
   }, [services, enqueueTask, restartApp, options]);
 
   return { startupState, retryStartup: () => restartApp(options) };
