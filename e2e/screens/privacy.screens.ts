@@ -58,3 +58,38 @@ defineScreenState('erase-confirmation', '/settings?seed=empty', async (page) => 
   await pressButton(page, 'Erase all data');
   await fillField(page, 'Type DELETE to confirm', 'DELETE');
 });
+
+defineScreenState('erase-incomplete', '/erase?seed=empty', async (page) => {
+  await fillField(page, 'Type DELETE to confirm', 'DELETE');
+  await page.evaluate(() => {
+    Storage.prototype.removeItem = () => {
+      throw new Error('I/O error');
+    };
+  });
+  await pressButton(page, 'Erase everything');
+  await page.getByText('Erasing didn’t finish').waitFor();
+});
+
+defineScreenState('settings-reset', '/?seed=empty', async (page) => {
+  await getControl(page, 'button', 'Write').waitFor();
+  await page.addInitScript(() => localStorage.setItem('settings', '{'));
+  await page.reload();
+  await page.getByText('Your settings were reset').waitFor();
+});
+
+defineScreenState(
+  'lock-needs-passcode',
+  '/settings?seed=empty&unlock=no-passcode',
+  async (page) => {
+    await getControl(page, 'switch', 'Lock the journal').click();
+    await page.getByRole('dialog').waitFor();
+  },
+);
+
+defineScreenState('privacy-overlay', '/settings?seed=empty', async (page) => {
+  await enableLock(page);
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+});

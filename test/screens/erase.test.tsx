@@ -12,8 +12,7 @@ async function renderMarkedApp() {
 }
 
 async function submitErase(confirmation = 'DELETE') {
-  await openDeepLink('/settings');
-  await pressButton('Erase all data');
+  await openDeepLink('/erase');
   await typeText('Type DELETE to confirm', confirmation);
   await pressButton('Erase everything');
 }
@@ -63,7 +62,7 @@ describe('erasing all data', () => {
 
     await pressButton('Erase all data');
 
-    expect(screen.getByText(/Erasing does not cancel a subscription/)).toBeOnTheScreen();
+    expect(screen.getByText('A subscription is not canceled')).toBeOnTheScreen();
   });
 
   it('deletes nothing when the unlock check is canceled', async () => {

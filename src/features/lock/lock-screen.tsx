@@ -11,43 +11,48 @@ import { Text } from '@/shared/components/text';
 import { Sprig } from '@/shared/illustrations/sprig';
 import { SPACING } from '@/shared/theme/metrics';
 
-import { useUnlockPrompt } from './use-unlock-prompt';
+import { type UnlockPrompt, useUnlockPrompt } from './use-unlock-prompt';
 
 const SPRIG_HEIGHT_RATIO = 0.22;
 
 const NOTICES: Partial<Record<AuthenticationResult, ErrorMessage>> = {
   failure: ERROR_MESSAGES.UnlockFailed,
   lockout: ERROR_MESSAGES.UnlockLockout,
-  'no-passcode': {
-    title: 'This phone no longer has a passcode',
-    message:
-      'Without one, anyone holding it can open your journal. Set a passcode in your phone’s settings and the lock will work again.',
-  },
 };
 
-function getButtonLabel(lastResult: AuthenticationResult | null): string {
-  if (lastResult === 'no-passcode') return 'Open my journal';
-  return lastResult === null ? 'Unlock' : 'Try again';
+const LOCKED_TEXT = {
+  title: 'Your journal is locked',
+  message: 'Everything is where you left it.',
+};
+
+const NO_PASSCODE_TEXT = {
+  title: 'This phone no longer has a passcode',
+  message:
+    'Without one, anyone holding it can open your journal. Set a passcode in your phone’s settings and the lock will work again.',
+};
+
+function UnlockButton({ lastResult, startPrompt }: UnlockPrompt): ReactNode {
+  if (lastResult === 'no-passcode') return <Button label="Open my journal" onPress={startPrompt} />;
+  // It is never disabled, because an interrupted Android prompt may not resolve.
+  return <Button label={lastResult ? 'Try again' : 'Unlock'} icon="unlock" onPress={startPrompt} />;
 }
 
 export function LockScreen(): ReactNode {
   const { height } = useWindowDimensions();
   const { lastResult, startPrompt } = useUnlockPrompt();
+  const { title, message } = lastResult === 'no-passcode' ? NO_PASSCODE_TEXT : LOCKED_TEXT;
   const notice = lastResult && NOTICES[lastResult];
   return (
     <View role="dialog" aria-modal aria-label="Lock screen" style={styles.dialog}>
-      {/* The button is never disabled, because an interrupted Android prompt may not resolve. */}
-      <Screen
-        footer={<Button label={getButtonLabel(lastResult)} icon="unlock" onPress={startPrompt} />}
-      >
+      <Screen footer={<UnlockButton lastResult={lastResult} startPrompt={startPrompt} />}>
         <View style={styles.content}>
           <Sprig height={height * SPRIG_HEIGHT_RATIO} hasBlossoms />
           <View style={styles.texts}>
-            <FocusedTitle variant="display" align="center">
-              Your journal is locked
+            <FocusedTitle key={title} variant="display" align="center">
+              {title}
             </FocusedTitle>
             <Text color="textSecondary" align="center">
-              Everything is where you left it.
+              {message}
             </Text>
           </View>
         </View>

@@ -5,7 +5,7 @@ import { requestUnlock, requestUnlockWithoutPasscode } from '@/application/lock/
 import { useRuntime } from '@/application/runtime/runtime';
 import type { AuthenticationResult } from '@/infrastructure/platform/authenticator';
 
-interface UnlockPrompt {
+export interface UnlockPrompt {
   /** Null until a prompt has ended. */
   lastResult: AuthenticationResult | null;
   startPrompt: () => void;

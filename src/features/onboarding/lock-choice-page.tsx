@@ -1,20 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { completeOnboarding } from '@/application/onboarding/complete-onboarding';
 import { useOperation } from '@/application/runtime/use-operation';
 import { Button } from '@/shared/components/button';
-import { FocusedTitle } from '@/shared/components/focused-title';
+import { type Fact, FactList } from '@/shared/components/fact-list';
 import { IconBadge } from '@/shared/components/icon-badge';
-import { ListRow } from '@/shared/components/list-row';
-import { RowGroup } from '@/shared/components/row-group';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
-import { Text } from '@/shared/components/text';
 import { useBackHandler } from '@/shared/hooks/use-back-handler';
-import { SPACING } from '@/shared/theme/metrics';
 
+import { PageHeading } from './page-heading';
 import { PageIndicator } from './page-indicator';
+
+const PRIVACY_FACTS: readonly Fact[] = [
+  {
+    icon: 'shield',
+    title: 'Your journal is only on this phone',
+    description:
+      'There is no account and no cloud copy. If you lose the phone or delete the app, the journal goes with it.',
+  },
+  {
+    icon: 'hide',
+    title: 'We never see what you write',
+    description: 'Rosemary collects nothing about you.',
+  },
+];
 
 export function LockChoicePage({ onBack }: { onBack: () => void }): ReactNode {
   const completion = useOperation(completeOnboarding);
@@ -37,27 +47,13 @@ export function LockChoicePage({ onBack }: { onBack: () => void }): ReactNode {
         </>
       }
     >
-      <IconBadge icon="lock" size={76} />
-      <View style={styles.titles}>
-        <FocusedTitle variant="display">For your eyes only</FocusedTitle>
-        <Text variant="input" color="textSecondary">
-          With the lock on, your journal opens only with your face, fingerprint or passcode.
-        </Text>
-      </View>
-      <RowGroup>
-        <ListRow
-          icon="shield"
-          label="Your journal is only on this phone"
-          description="There is no account and no cloud copy. If you lose the phone or delete the app, the journal goes with it."
-        />
-        <ListRow
-          icon="hide"
-          label="We never see what you write"
-          description="Rosemary collects nothing about you."
-        />
-      </RowGroup>
+      <PageHeading
+        title="For your eyes only"
+        description="With the lock on, your journal opens only with your face, fingerprint or passcode."
+      >
+        <IconBadge icon="lock" size={76} />
+      </PageHeading>
+      <FactList facts={PRIVACY_FACTS} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ titles: { gap: SPACING.sm, paddingBottom: SPACING.sm } });

@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { saveLovedOne } from '@/application/loved-ones/save-loved-one';
 import { useOperation } from '@/application/runtime/use-operation';
 import type { LovedOne } from '@/domain/loved-one';
 import { LovedOneFields } from '@/features/memorial/form/loved-one-fields';
 import { Button } from '@/shared/components/button';
-import { FocusedTitle } from '@/shared/components/focused-title';
 import { Monogram } from '@/shared/components/monogram';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
-import { Text } from '@/shared/components/text';
 import { useBackHandler } from '@/shared/hooks/use-back-handler';
-import { SPACING } from '@/shared/theme/metrics';
 
+import { PageHeading } from './page-heading';
 import { PageIndicator } from './page-indicator';
 
 interface LovedOnePageProps {
@@ -50,19 +48,12 @@ export function LovedOnePage({ form, onBack, onContinue }: LovedOnePageProps): R
         </>
       }
     >
-      <Monogram id={id} name={name} size={76} />
-      <View style={styles.titles}>
-        <FocusedTitle variant="display">Who are you writing about?</FocusedTitle>
-        <Text variant="input" color="textSecondary">
-          Only if you feel ready.
-        </Text>
-      </View>
+      <PageHeading title="Who are you writing about?" description="Only if you feel ready.">
+        <Monogram id={id} name={name} size={76} />
+      </PageHeading>
       <LovedOneFields form={form} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  skipButton: { paddingRight: 0 },
-  titles: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-});
+const styles = StyleSheet.create({ skipButton: { paddingRight: 0 } });

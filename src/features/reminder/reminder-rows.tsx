@@ -28,7 +28,7 @@ export function ReminderRows(): ReactNode {
       <SwitchRow
         icon="bell"
         label="Daily reminder"
-        description={isEnabled ? 'It never says what Rosemary is for' : undefined}
+        description={isEnabled ? 'Never mentions grief or a name' : undefined}
         value={isEnabled}
         onChange={() => (isEnabled ? timeUpdate.mutate(null) : enableOperation.mutate())}
       />

@@ -48,12 +48,19 @@ export function AppearanceTile({
           </ColorSchemeContext>
         ))}
       </View>
-      <View style={styles.caption}>
-        <Text variant={isSelected ? 'captionStrong' : 'caption'} maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
-        <SelectionIndicator isSelected={isSelected} />
-      </View>
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={isSelected ? 'accent' : 'textPrimary'}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
+        {label}
+      </Text>
+      {isSelected && (
+        <View style={styles.indicator}>
+          <SelectionIndicator isSelected />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -77,13 +84,13 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-    paddingLeft: 2,
+  indicator: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    padding: 2,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
   },
   page: { flex: 1, gap: SPACING.xs, padding: SPACING.sm, backgroundColor: colors.background },
   pageTitle: { width: 20, height: 4, borderRadius: 2, backgroundColor: colors.textSecondary },
