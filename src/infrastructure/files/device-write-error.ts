@@ -2,8 +2,7 @@ import { Paths } from 'expo-file-system';
 
 import { AppError } from '@/domain/app-error';
 
-/** A file system refuses writes before its reported free space reaches zero. */
-const RESERVED_BYTES = 10 * 1024 * 1024;
+import { RESERVED_BYTES } from './file-system';
 
 /**
  * Returns `StorageFull` if `requiredBytes` do not fit, and otherwise `error`. The native message

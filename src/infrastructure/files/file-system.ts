@@ -1,5 +1,8 @@
 import { AppError } from '@/domain/app-error';
 
+/** A file system refuses writes before its reported free space reaches zero. */
+export const RESERVED_BYTES = 10 * 1024 * 1024;
+
 export interface DirectoryEntry {
   name: string;
   uri: string;
@@ -50,4 +53,17 @@ export interface FileSystem {
 export async function assertFileExists(fileSystem: FileSystem, uri: string): Promise<void> {
   const sizeBytes = await fileSystem.getFileSize(uri);
   if (sizeBytes === null) throw new AppError('NotFound', `No file exists at uri ${uri}`);
+}
+
+export async function assertFreeSpace(
+  fileSystem: FileSystem,
+  requiredBytes: number,
+): Promise<void> {
+  const freeBytes = await fileSystem.getFreeBytes();
+  if (freeBytes < requiredBytes + RESERVED_BYTES) {
+    throw new AppError(
+      'StorageFull',
+      `requiredBytes is ${requiredBytes} with ${freeBytes} bytes free`,
+    );
+  }
 }

@@ -27,6 +27,29 @@ export async function createStagingDirectory(fileSystem: FileSystem): Promise<st
   return uri;
 }
 
+/** Never rejects: the next launch repeats a deletion that fails. */
+export async function discardStagingDirectory(fileSystem: FileSystem, uri: string): Promise<void> {
+  await fileSystem.deleteDirectory(uri).catch(() => undefined);
+}
+
+/** Runs `task` with an empty staging directory, which is deleted however the task ends. */
+export async function runInStagingDirectory<Result>(
+  fileSystem: FileSystem,
+  task: (directoryUri: string) => Promise<Result>,
+): Promise<Result> {
+  const directoryUri = await createStagingDirectory(fileSystem);
+  try {
+    return await task(directoryUri);
+  } finally {
+    await discardStagingDirectory(fileSystem, directoryUri);
+  }
+}
+
+/** Deletes the app's own staged files, and leaves the copies that a pending photo pick needs. */
+export function deleteStagedFiles(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.deleteDirectory(joinUri(fileSystem.cacheDirectoryUri, STAGING_DIRECTORY));
+}
+
 /** Returns an unused file URI that `deleteTemporaryFiles` covers. Its parent directory exists. */
 export async function createStagingFileUri(
   fileSystem: FileSystem,
