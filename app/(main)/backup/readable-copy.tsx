@@ -1,0 +1,1 @@
+export { ReadableCopyScreen as default } from '@/features/backup/export/readable-copy-screen';

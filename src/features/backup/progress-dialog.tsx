@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { ScreenWakeLock } from '@/features/voice/screen-wake-lock';
+import { Button } from '@/shared/components/button';
+import { Dialog } from '@/shared/components/dialog';
+import { ProgressBar } from '@/shared/components/progress-bar';
+import type { IconName } from '@/shared/theme/icons';
+
+import type { OperationProgress } from './use-cancellable-operation';
+
+interface ProgressDialogProps {
+  icon: IconName;
+  title: string;
+  progress: OperationProgress;
+}
+
+export function ProgressDialog({ icon, title, progress }: ProgressDialogProps): ReactNode {
+  if (!progress.isPending) return null;
+  return (
+    <>
+      <ScreenWakeLock />
+      <Dialog
+        icon={icon}
+        title={title}
+        message="Keep Rosemary open until this finishes."
+        // A stray tap on the backdrop must not cancel minutes of work.
+        onClose={() => undefined}
+      >
+        <ProgressBar label={title} fraction={progress.percent / 100} />
+        <Button
+          label="Cancel"
+          tone="plain"
+          isBusy={progress.isCancelling}
+          onPress={progress.cancelOperation}
+        />
+      </Dialog>
+    </>
+  );
+}

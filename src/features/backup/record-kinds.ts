@@ -1,0 +1,28 @@
+import type { RecordCounts } from '@/domain/backup/journal-records';
+import type { IconName } from '@/shared/theme/icons';
+
+interface RecordKind {
+  key: keyof RecordCounts;
+  icon: IconName;
+  singular: string;
+  plural: string;
+}
+
+const RECORD_KINDS: readonly RecordKind[] = [
+  { key: 'entry', icon: 'journal', singular: 'entry', plural: 'entries' },
+  { key: 'moodLog', icon: 'mood4', singular: 'check-in', plural: 'check-ins' },
+  { key: 'lovedOne', icon: 'memorial', singular: 'memorial', plural: 'memorials' },
+  { key: 'photo', icon: 'photo', singular: 'photo', plural: 'photos' },
+  { key: 'voice', icon: 'audioFile', singular: 'voice note', plural: 'voice notes' },
+  { key: 'text', icon: 'text', singular: 'written memory', plural: 'written memories' },
+  { key: 'album', icon: 'album', singular: 'album', plural: 'albums' },
+  { key: 'program', icon: 'program', singular: 'program', plural: 'programs' },
+  { key: 'draft', icon: 'draft', singular: 'draft', plural: 'drafts' },
+];
+
+/** Lists the kinds whose count is not zero, in display order. */
+export function listCountedKinds(counts: RecordCounts): (RecordKind & { count: number })[] {
+  return RECORD_KINDS.map((kind) => ({ ...kind, count: counts[kind.key] })).filter(
+    ({ count }) => count > 0,
+  );
+}
