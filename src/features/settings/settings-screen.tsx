@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupRow } from '@/features/backup/backup-row';
 import { EraseRow } from '@/features/erase/erase-row';
 import { LockRows } from '@/features/lock/lock-rows';
 import { SubscriptionSection } from '@/features/paywall/subscription-section';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
       <SubscriptionSection />
       <Section title="Your journal">
         <RowGroup>
+          <BackupRow />
           <EraseRow />
         </RowGroup>
       </Section>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useIsBackupReminderDue } from '@/application/backup/use-backup-reminder';
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { useTodayPrompt } from '@/application/prompts/use-today-prompt';
+import { BackupReminderCard } from '@/features/backup/backup-reminder-card';
 import { openEditor } from '@/features/editor/open-editor';
 import { MoodCheckIn } from '@/features/mood/mood-check-in';
 import { ProgramsRow } from '@/features/programs/programs-row';
@@ -20,6 +22,7 @@ import { QuotaBanner } from './quota-banner';
 export function TodayScreen(): ReactNode {
   const currentDate = useCurrentDate();
   const todayPrompt = useTodayPrompt();
+  const isBackupReminderDue = useIsBackupReminderDue();
   const header = (
     <TabHeader eyebrow={formatDate(currentDate, 'weekdayDayMonth')} title="Today">
       <IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
@@ -38,6 +41,7 @@ export function TodayScreen(): ReactNode {
         <ProgramsRow currentProgram={todayPrompt.currentProgram} />
       </RowGroup>
       <QuotaBanner />
+      {isBackupReminderDue && <BackupReminderCard />}
     </Screen>
   );
 }
