@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/calendar-date';
 import { HeroCard } from '@/shared/components/hero-card';
+import { RowGroup } from '@/shared/components/row-group';
 import { Screen } from '@/shared/components/screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { Text } from '@/shared/components/text';
@@ -21,7 +22,14 @@ interface LegalPageProps {
   updatedOn: CalendarDate;
 }
 
-export function LegalPage({ title, summary, sections, updatedOn }: LegalPageProps): ReactNode {
+/** `children` are the rows that link to related pages. */
+export function LegalPage({
+  title,
+  summary,
+  sections,
+  updatedOn,
+  children,
+}: PropsWithChildren<LegalPageProps>): ReactNode {
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <HeroCard>
@@ -47,6 +55,7 @@ export function LegalPage({ title, summary, sections, updatedOn }: LegalPageProp
       <Text variant="mono" color="textMuted" style={styles.section}>
         Updated {formatDate(updatedOn, 'longDate')}
       </Text>
+      <RowGroup>{children}</RowGroup>
     </Screen>
   );
 }

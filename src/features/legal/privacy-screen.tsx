@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { STORE_NAME } from '@/infrastructure/billing/store-products';
+import { ListRow } from '@/shared/components/list-row';
 
 import { LegalPage, type LegalSection } from './legal-page';
 
@@ -69,6 +71,8 @@ export function PrivacyScreen(): ReactNode {
       summary="Your journal stays on this phone. We never see it, and it leaves only when you take it somewhere."
       sections={SECTIONS}
       updatedOn="2027-01-09"
-    />
+    >
+      <ListRow icon="document" label="Terms of use" onPress={() => router.replace('/terms')} />
+    </LegalPage>
   );
 }

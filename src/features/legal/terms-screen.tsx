@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FREE_HISTORY_DAY_COUNT, FREE_MONTHLY_ENTRY_LIMIT } from '@/domain/plan-access';
 import { STORE_NAME } from '@/infrastructure/billing/store-products';
+import { ListRow } from '@/shared/components/list-row';
 
 import { LegalPage, type LegalSection } from './legal-page';
 
@@ -67,6 +69,8 @@ export function TermsScreen(): ReactNode {
       summary="Your words are yours. Premium renews until you cancel, and nothing is deleted when it ends."
       sections={SECTIONS}
       updatedOn="2027-01-09"
-    />
+    >
+      <ListRow icon="shield" label="Privacy policy" onPress={() => router.replace('/privacy')} />
+    </LegalPage>
   );
 }

@@ -27,7 +27,7 @@ export function BenefitList({ leadingFeature }: { leadingFeature?: PremiumFeatur
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10 },
+  list: { gap: 10, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
 });

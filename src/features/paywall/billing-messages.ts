@@ -8,7 +8,7 @@ export const OFFLINE_RETRY_MESSAGE = 'Check your connection, then try again.';
 export function getRetryMessage(error: unknown): string {
   switch (getErrorCode(error)) {
     case 'Cancelled':
-      return 'Nothing has changed. You can try again any time.';
+      return 'Nothing has changed. You can try again.';
     case 'Offline':
       return OFFLINE_RETRY_MESSAGE;
     case 'PermissionDenied':

@@ -35,7 +35,7 @@ export function PaywallScreen(): ReactNode {
         <Notice
           icon="draft"
           title="Your words are kept as a draft"
-          message="You can also save it for free next month."
+          message="You can save the draft for free next month."
         />
       )}
       <BenefitList leadingFeature={leadingFeature} />

@@ -9,12 +9,28 @@ import { Icon } from '@/shared/components/icon';
 import { ListRow } from '@/shared/components/list-row';
 import { RowGroup } from '@/shared/components/row-group';
 import { Section } from '@/shared/components/section';
+import { Text } from '@/shared/components/text';
 import { formatDate } from '@/shared/format/date-format';
 import { useColors } from '@/shared/theme/theme';
 
 import { openPaywall } from './open-paywall';
 import { useManageSubscription } from './use-manage-subscription';
 import { useRestore } from './use-restore';
+
+function FreeRow(): ReactNode {
+  return (
+    <ListRow
+      icon="premium"
+      label="Free"
+      accessory={
+        <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.3}>
+          See Premium
+        </Text>
+      }
+      onPress={() => openPaywall()}
+    />
+  );
+}
 
 function PremiumRow(): ReactNode {
   const { clock, entitlementStore } = useRuntime();
@@ -31,6 +47,15 @@ function PremiumRow(): ReactNode {
   );
 }
 
+function LapsedRows(): ReactNode {
+  return (
+    <>
+      <ListRow icon="leaf" label="Free" description="Premium ended. Nothing was deleted." />
+      <ListRow icon="premium" label="See Premium" onPress={() => openPaywall()} />
+    </>
+  );
+}
+
 export function SubscriptionSection(): ReactNode {
   const colors = useColors();
   const status = useStore(useRuntime().entitlementStore, getSubscriptionStatus);
@@ -39,17 +64,9 @@ export function SubscriptionSection(): ReactNode {
   return (
     <Section title="Subscription">
       <RowGroup>
-        {status === 'premium' ? (
-          <PremiumRow />
-        ) : (
-          <ListRow
-            icon="premium"
-            label="Free"
-            value="See Premium"
-            description={status === 'lapsed' ? 'Premium ended. Nothing was deleted.' : undefined}
-            onPress={() => openPaywall()}
-          />
-        )}
+        {status === 'free' && <FreeRow />}
+        {status === 'premium' && <PremiumRow />}
+        {status === 'lapsed' && <LapsedRows />}
         {status !== 'free' && (
           <ListRow
             role="link"

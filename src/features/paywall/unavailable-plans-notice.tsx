@@ -20,10 +20,7 @@ export function UnavailablePlansNotice({ state }: { state: UnavailablePlansState
       );
     case 'empty':
       return (
-        <Notice
-          title="No plans are available right now"
-          message="Please try again later. Your journal works as usual."
-        />
+        <Notice title="No plans are available right now" message="Your journal works as usual." />
       );
     case 'failed':
       return getErrorCode(state.error) === 'Offline' ? (

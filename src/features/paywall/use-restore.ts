@@ -25,7 +25,7 @@ export function useRestore(): Restore {
     showDialog({
       icon: 'history',
       title: 'Nothing to restore',
-      message: `This account has no active subscription. If you subscribed with another one, sign in to ${STORE_NAME} with it and try again.`,
+      message: `This store account has no active subscription. If you subscribed with another one, sign in to ${STORE_NAME} with it and try again.`,
       dismissLabel: 'OK',
     });
   }
