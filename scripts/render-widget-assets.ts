@@ -1,20 +1,42 @@
-// Regenerates the iOS widget's watermark and Android's widget picker image from the theme:
+// Regenerates the iOS widget's asset catalog and Android's widget picker image from the theme:
 //   npx tsx scripts/render-widget-assets.ts
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
 import { createSprigSvg } from '@/infrastructure/widget/sprig-svg';
-import { COLORS } from '@/shared/theme/colors';
+import { type ColorName, COLORS } from '@/shared/theme/colors';
 import { RADIUS, SPACING } from '@/shared/theme/metrics';
 
 import playwrightConfig from '../playwright.config';
 
-const SPRIG_PATH = 'targets/prompt-widget/Assets.xcassets/sprig.imageset/sprig.svg';
+const CATALOG_DIRECTORY = 'targets/prompt-widget/Assets.xcassets';
+const CATALOG_COLOR_NAMES: readonly ColorName[] = ['hero', 'highlight', 'onHero', 'onHeroMuted'];
 const PREVIEW_PATH = 'assets/widget-preview.png';
 const PREVIEW_TEXT = 'What has changed that no one else would notice?';
 
 const { hero, highlight, onHero, onHeroMuted } = COLORS.light;
+
+function createCatalogColor(hexColor: string): object {
+  const [red, green, blue] = [1, 3, 5].map((index) => `0x${hexColor.slice(index, index + 2)}`);
+  const components = { red, green, blue, alpha: '1.000' };
+  return { idiom: 'universal', color: { 'color-space': 'srgb', components } };
+}
+
+/** The target config's `colors` option is unused because it labels sRGB values as Display P3. */
+function writeColorSet(name: ColorName): void {
+  const directory = `${CATALOG_DIRECTORY}/${name}.colorset`;
+  const appearances = [{ appearance: 'luminosity', value: 'dark' }];
+  const contents = {
+    colors: [
+      createCatalogColor(COLORS.light[name]),
+      { ...createCatalogColor(COLORS.dark[name]), appearances },
+    ],
+    info: { author: 'xcode', version: 1 },
+  };
+  mkdirSync(directory, { recursive: true });
+  writeFileSync(`${directory}/Contents.json`, `${JSON.stringify(contents, null, 2)}\n`);
+}
 
 function createFontFace(family: string, fontPath: string): string {
   const data = readFileSync(`node_modules/@expo-google-fonts/${fontPath}`, 'base64');
@@ -44,5 +66,6 @@ async function renderPreviewImage(): Promise<void> {
   await browser.close();
 }
 
-writeFileSync(SPRIG_PATH, createSprigSvg(onHero));
+CATALOG_COLOR_NAMES.forEach(writeColorSet);
+writeFileSync(`${CATALOG_DIRECTORY}/sprig.imageset/sprig.svg`, createSprigSvg(onHero));
 void renderPreviewImage();
