@@ -52,7 +52,8 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
       label: 'Today’s prompt',
       description: 'The day’s prompt, and never anything you write.',
       previewImage: './assets/widget-preview.png',
-      minWidth: '110dp',
+      // The smallest size at which the longest prompt stays legible.
+      minWidth: '180dp',
       minHeight: '80dp',
       targetCellWidth: 4,
       targetCellHeight: 2,

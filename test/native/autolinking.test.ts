@@ -42,6 +42,13 @@ it.each([
   expect(readFileSync(sourcePath, 'utf8')).toContain(`Name("${moduleName}")`);
 });
 
+// Without its native module, ExtensionStorage discards every write and reports no error.
+it("links the widget's storage module on iOS", () => {
+  expect(linkedPackages.apple.get('@bacons/apple-targets').modules).toMatchObject([
+    { class: 'ExtensionStorageModule' },
+  ]);
+});
+
 describe.each(['apple', 'android'])('%s', (platform) => {
   it.each(['expo-updates', 'expo-insights'])('does not link %s', (packageName) => {
     expect(linkedPackages[platform].has(packageName)).toBe(false);

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { AndroidConfig, XML } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 
 import { listSourceEntries, PROJECT_DIRECTORY } from './project-directory';
 import { version } from '../../package.json';
@@ -109,6 +109,36 @@ describe('Android', () => {
     });
   });
 
+  it('declares the widget receiver without exporting it', () => {
+    const receiver = manifest.application[0].receiver.find(
+      ({ $ }) => $['android:name'] === '.widget.PromptWidget',
+    );
+
+    expect(receiver).toMatchObject({
+      $: { 'android:exported': 'false' },
+      'meta-data': [{ $: { 'android:resource': '@xml/widgetprovider_promptwidget' } }],
+    });
+  });
+
+  it('makes the widget resizable, with a preview and an update every 30 minutes', async () => {
+    const providerXml = await readAndroidXml('res/xml/widgetprovider_promptwidget.xml');
+
+    expect(providerXml['appwidget-provider'].$).toMatchObject({
+      'android:resizeMode': 'horizontal|vertical',
+      'android:previewImage': '@drawable/promptwidget_preview',
+      'android:updatePeriodMillis': '1800000',
+    });
+  });
+
+  it.each([
+    'java/app/rosemary/journal/widget/PromptWidget.java',
+    'res/drawable/promptwidget_preview.png',
+    'assets/fonts/DMMono_400Regular.ttf',
+    'assets/fonts/Newsreader_400Regular.ttf',
+  ])('includes the widget file %s', (relativePath) => {
+    expect(existsSync(path.join(outputDirectory, 'android/app/src/main', relativePath))).toBe(true);
+  });
+
   it("resolves Notifee's core from the extra Maven repository", () => {
     const { value } = AndroidConfig.Properties.parsePropertiesFile(
       readText('android/gradle.properties'),
@@ -179,5 +209,54 @@ describe('iOS', () => {
 
   it('disables remote updates', () => {
     expect(readPlist('Supporting/Expo.plist').EXUpdatesEnabled).toBe(false);
+  });
+});
+
+describe('the iOS widget extension', () => {
+  let project;
+
+  function getReleaseSettings(targetName) {
+    return IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, {
+      targetName,
+      buildConfiguration: 'Release',
+    }).buildSettings;
+  }
+
+  beforeAll(() => {
+    project = IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
+  });
+
+  it('is embedded in the app', () => {
+    expect(readText('ios/Rosemary.xcodeproj/project.pbxproj')).toContain(
+      'PromptWidget.appex in Embed Foundation Extensions',
+    );
+  });
+
+  it('is a WidgetKit extension', () => {
+    const infoPath = IOSConfig.XcodeUtils.unquote(
+      getReleaseSettings('PromptWidget').INFOPLIST_FILE,
+    );
+
+    expect(plist.parse(readText(`ios/${infoPath}`)).NSExtension).toEqual({
+      NSExtensionPointIdentifier: 'com.apple.widgetkit-extension',
+    });
+  });
+
+  it("has the app's version, minimum iOS and identifier prefix", () => {
+    expect(getReleaseSettings('PromptWidget')).toMatchObject({
+      IPHONEOS_DEPLOYMENT_TARGET: getReleaseSettings('Rosemary').IPHONEOS_DEPLOYMENT_TARGET,
+      MARKETING_VERSION: version,
+      PRODUCT_BUNDLE_IDENTIFIER: 'app.rosemary.journal.widget',
+    });
+  });
+
+  it.each(['Rosemary', 'PromptWidget'])('grants the App Group to the target %s', (targetName) => {
+    const entitlementsPath = IOSConfig.XcodeUtils.unquote(
+      getReleaseSettings(targetName).CODE_SIGN_ENTITLEMENTS,
+    );
+
+    expect(plist.parse(readText(`ios/${entitlementsPath}`))).toMatchObject({
+      'com.apple.security.application-groups': ['group.app.rosemary.journal'],
+    });
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAILY_PROMPTS } from '@/content/daily-prompts';
 import { findPrompt } from '@/content/find-prompt';
+import { SETTINGS_KEY } from '@/infrastructure/storage/settings-repository';
 import { createProgramProgress } from '@test/helpers/records';
 import { launchApp, renderApp } from '@test/helpers/render-app';
 import { createSeededServices } from '@test/helpers/seeded-services';
@@ -17,6 +18,10 @@ import {
 
 const [PROMPT, NEXT_PROMPT, THIRD_PROMPT] = DAILY_PROMPTS.slice(87);
 
+function renderLockedApp() {
+  return renderApp({ settings: { lockEnabled: true }, unlockResult: 'cancel' });
+}
+
 async function answerPrompt() {
   await pressButton('Write');
   await typeText('Entry text', 'An answer');
@@ -29,6 +34,22 @@ describe('the widget store', () => {
 
     expect(widgetStore.upcomingPrompts).toHaveLength(60);
     expect(widgetStore.upcomingPrompts[0]).toEqual({ date: '2027-03-16', text: NEXT_PROMPT.text });
+  });
+
+  it('is written at launch while the journal is locked', async () => {
+    const { widgetStore } = await renderLockedApp();
+
+    expect(widgetStore.prompt).toBe(PROMPT.text);
+  });
+
+  it('is written without overwriting corrupt settings', async () => {
+    const services = await createSeededServices({ unlockResult: 'cancel' });
+    await services.keyValueStore.setItem(SETTINGS_KEY, '{');
+
+    await launchApp(services);
+
+    expect(services.widgetStore.prompt).toBe(PROMPT.text);
+    expect(await services.keyValueStore.getItem(SETTINGS_KEY)).toBe('{');
   });
 
   it('is written at midnight while another screen is open', async () => {
@@ -82,7 +103,18 @@ describe("the widget's link", () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 
-  it('keeps the text of an open editor as a draft', async () => {
+  it('opens Today only after the unlock', async () => {
+    const { authenticator } = await renderLockedApp();
+
+    await openDeepLink('/');
+    expect(screen.queryByText(PROMPT.text)).toBeNull();
+    authenticator.result = 'success';
+    await pressButton('Try again');
+
+    expect(screen.getByText(PROMPT.text)).toBeOnTheScreen();
+  });
+
+  it('closes an open editor and keeps its text as a draft', async () => {
     await renderApp();
     await startEntry('Half a thought');
     await setAppState('background');
@@ -90,6 +122,7 @@ describe("the widget's link", () => {
     await setAppState('active');
     await openDeepLink('/');
 
+    expect(screen.queryByLabelText('Entry text', { includeHiddenElements: true })).toBeNull();
     expect(screen.getByText('Continue your draft')).toBeOnTheScreen();
   });
 });

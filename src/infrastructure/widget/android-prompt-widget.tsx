@@ -21,22 +21,20 @@ import { createSprigSvg } from './sprig-svg';
 const FALLBACK_TEXT = 'Open Rosemary for today’s prompt.';
 const TODAY_URL = 'rosemary:///';
 
-/** Below this width or height, the prompt takes the label's space. */
-const MIN_LABELED_SIZE_DP = 140;
+/** Below this height, the prompt takes the label's space. */
+const MIN_LABELED_HEIGHT_DP = 140;
 const FULL_SIZE = { width: 'match_parent', height: 'match_parent' } as const;
-
-type WidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
 
 interface PromptWidgetProps {
   text: string;
-  size: WidgetSize;
+  height: number;
   colorScheme: ColorScheme;
 }
 
-function PromptWidget({ text, size, colorScheme }: PromptWidgetProps): JSX.Element {
+function PromptWidget({ text, height, colorScheme }: PromptWidgetProps): JSX.Element {
   const getColor = (name: ColorName): HexColor => COLORS[colorScheme][name] as HexColor;
-  const hasLabel = Math.min(size.width, size.height) >= MIN_LABELED_SIZE_DP;
-  const sprigHeight = Math.min(size.height, SPRIG_HEIGHT);
+  const hasLabel = height >= MIN_LABELED_HEIGHT_DP;
+  const sprigHeight = Math.min(height, SPRIG_HEIGHT);
   return (
     <OverlapWidget
       accessibilityLabel={text}
@@ -81,6 +79,7 @@ function PromptWidget({ text, size, colorScheme }: PromptWidgetProps): JSX.Eleme
             ...FULL_SIZE,
             fontFamily: 'Newsreader_400Regular',
             fontSize: 24,
+            lineSpacingExtra: hasLabel ? 4 : 1,
             adjustsFontSizeToFit: true,
             color: getColor('onHero'),
           }}
@@ -93,11 +92,11 @@ function PromptWidget({ text, size, colorScheme }: PromptWidgetProps): JSX.Eleme
 /** `promptText` is `null` before the first launch and after the last stored date. */
 export function renderPromptWidget(
   promptText: string | null,
-  size: WidgetSize,
+  { height }: WidgetInfo,
 ): WidgetRepresentation {
   const text = promptText ?? FALLBACK_TEXT;
   return {
-    light: <PromptWidget text={text} size={size} colorScheme="light" />,
-    dark: <PromptWidget text={text} size={size} colorScheme="dark" />,
+    light: <PromptWidget text={text} height={height} colorScheme="light" />,
+    dark: <PromptWidget text={text} height={height} colorScheme="dark" />,
   };
 }
