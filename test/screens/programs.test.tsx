@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DAILY_PROMPTS } from '@/content/daily-prompts';
 import { findProgram } from '@/content/programs/programs';
-import { createEntry, createProgramProgress } from '@test/helpers/records';
+import { createDraft, createEntry, createProgramProgress } from '@test/helpers/records';
 import { renderApp, restartApp } from '@test/helpers/render-app';
 import { openDeepLink, pressButton, setAppState, typeText } from '@test/helpers/user-actions';
 
@@ -128,6 +128,15 @@ describe('the program screen', () => {
     await pressButton('Start from day 1');
 
     expect(screen.getByRole('button', { name: 'Write day 1' })).toBeOnTheScreen();
+  });
+
+  it("continues a day's draft", async () => {
+    await renderProgram({}, { drafts: [createDraft({ promptId: DAY_1.id, body: 'Dear Mom,' })] });
+    await pressButton('See program');
+
+    await pressButton('Write day 1');
+
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Dear Mom,');
   });
 
   it('offers no second day on the same date', async () => {

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import type { Runtime } from '@/application/runtime/runtime';
 import { findPrompt } from '@/content/find-prompt';
-import { findProgram } from '@/content/programs/programs';
+import { findProgram, findProgramPrompt } from '@/content/programs/programs';
 import { createDraftFromEntry, createEmptyDraft, type Draft } from '@/domain/draft';
 import type { Entry } from '@/domain/entry';
 import { isProgramLocked } from '@/domain/program';
 import { findEntry } from '@/infrastructure/database/entry-repository';
 import { getCurrentDate, getCurrentTimestamp } from '@/infrastructure/platform/clock';
-import { findDraft } from '@/infrastructure/storage/draft-repository';
+import { findDraft, listDrafts } from '@/infrastructure/storage/draft-repository';
 
 import { findVisibleEntry, type UnavailableEntry } from './find-visible-entry';
 
@@ -48,11 +48,27 @@ function createNewDocument(
   return { status: 'available', initialDraft, savedEntry: null };
 }
 
+/** Returns the latest unsaved answer to a program's prompt, so that its day continues from it. */
+async function findProgramDayDraft(
+  { database, keyValueStore }: Runtime,
+  promptId: string | undefined,
+): Promise<Draft | null> {
+  if (!findProgramPrompt(promptId)) return null;
+  for (const draft of await listDrafts(keyValueStore)) {
+    if (draft.promptId === promptId && !(await findEntry(database, draft.id))) return draft;
+  }
+  return null;
+}
+
 export async function loadEditorDocument(
   runtime: Runtime,
   target: EditorTarget,
 ): Promise<EditorDocument | UnavailableEntry> {
-  if (target.id === undefined) return createNewDocument(runtime, target);
+  if (target.id === undefined) {
+    const dayDraft = await findProgramDayDraft(runtime, target.promptId);
+    if (!dayDraft) return createNewDocument(runtime, target);
+    return { status: 'available', initialDraft: dayDraft, savedEntry: null };
+  }
 
   const draft = await findDraft(runtime.keyValueStore, target.id);
   if (draft) {
