@@ -41,6 +41,7 @@ defineScreenState('programs-started', '/programs?seed=empty&billing=premium', as
   await pressButton(page, 'Pause it and switch');
   await pressButton(page, 'Back');
   await page.getByText('Paused at day 1').waitFor();
+  await page.getByText('One prompt a day').scrollIntoViewIfNeeded();
 });
 
 defineScreenState('program-new', '/programs/barely-begun?seed=empty&billing=premium', (page) =>

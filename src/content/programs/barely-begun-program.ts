@@ -3,7 +3,7 @@ import { defineProgram } from './define-program';
 export const BARELY_BEGUN_PROGRAM = defineProgram({
   id: 'barely-begun',
   title: 'A life that had barely begun',
-  description: 'Eight gentle days for the loss of a pregnancy or a baby.',
+  description: 'Eight days for the loss of a pregnancy or a baby, at whatever pace you need.',
   audience: 'You carried them, or waited for them, however briefly and however long ago.',
   caution:
     'Your body needs care first, or writing takes you back to scenes you can’t leave. A doctor, midwife or counselor can help with both.',

@@ -46,7 +46,7 @@ export const HARD_DATE_PROGRAM = defineProgram({
     {
       title: 'A loose plan',
       theme: 'healing',
-      text: 'Sketch that morning, afternoon and evening, with a way out of each.',
+      text: 'Sketch that morning, afternoon and evening, with room to change your mind.',
       guidance:
         'Include something to eat and somewhere to rest. Then add a second, smaller plan in case you wake up with nothing to give. Keep the day after light too, if you can.',
     },

@@ -3,7 +3,7 @@ import { defineProgram } from './define-program';
 export const THEIR_STORY_PROGRAM = defineProgram({
   id: 'their-story',
   title: 'Their story',
-  description: 'Fourteen pages that gather a life, one scene at a time.',
+  description: 'Fourteen pages that gather a life, scene by scene.',
   audience:
     'You shared years with someone and want to get them down on paper, as they really were.',
   caution:

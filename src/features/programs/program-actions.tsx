@@ -38,7 +38,7 @@ export function ProgramActions({ program, progress, isLocked }: ProgramActionsPr
     return (
       <>
         <Button label={`Resume at day ${progress.currentDay}`} onPress={controls.requestResume} />
-        <Button label="Start again" tone="plain" onPress={controls.requestRestart} />
+        <Button label="Start again" tone="plain" isCompact onPress={controls.requestRestart} />
       </>
     );
   }

@@ -63,8 +63,9 @@ export function ProgramDayRow({ prompt, status, onPress }: ProgramDayRowProps): 
     </>
   );
   if (!onPress) {
+    // tabIndex lets a hardware keyboard scroll through the read-only rows.
     return (
-      <View accessible role="group" aria-label={label} style={styles.row}>
+      <View accessible tabIndex={0} role="group" aria-label={label} style={styles.row}>
         {content}
       </View>
     );

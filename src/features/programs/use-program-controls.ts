@@ -17,15 +17,13 @@ interface ProgramControls {
 }
 
 export function useProgramControls(program: Program): ProgramControls {
-  const { showDialog, showToast } = useOverlay();
+  const { showDialog } = useOverlay();
   const activeProgram = usePromptHistory()?.startedPrograms.find(
     ({ progress }) => progress.status === 'active',
   )?.program;
   const startOperation = useOperation(startProgram);
   const resumeOperation = useOperation(resumeProgram);
-  const pauseOperation = useOperation(pauseActiveProgram, {
-    onSuccess: () => showToast('Paused. Your place is kept.'),
-  });
+  const pauseOperation = useOperation(pauseActiveProgram);
 
   function confirmSwitch(activateProgram: () => void): void {
     if (!activeProgram) return activateProgram();

@@ -80,10 +80,10 @@ export function SnowdropScene(): ReactNode {
       <Star x={246} y={30} radius={14} />
       <Star x={58} y={24} radius={5} />
       <Star x={104} y={14} radius={3} />
-      <Star x={306} y={44} radius={3.5} />
+      <Star x={302} y={38} radius={3.5} />
       <Star x={328} y={18} radius={5} />
-      <Hill ridge="M0 72C60 70 110 34 170 42S290 88 360 68" color="hillFar" />
-      <Hill ridge="M0 102C70 100 120 56 186 60S300 104 360 96" color="hillMiddle" />
+      <Hill ridge="M0 46C50 34 110 50 170 56S290 66 360 54" color="hillFar" />
+      <Hill ridge="M0 92C70 88 120 68 186 65S300 72 360 82" color="hillMiddle" />
       <Stroke
         path="M160 120C156 90 156 54 174 52C184 51 187 60 187 68"
         color="accent"
