@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { renderLockedApp, unlockApp } from '@test/helpers/lock-actions';
 import { failStatements, listStoredMemories, LOVED_ONE } from '@test/helpers/memorial';
 import { createPhotoMemories } from '@test/helpers/memorial-records';
-import { launchApp, restartApp } from '@test/helpers/render-app';
+import { restartApp } from '@test/helpers/render-app';
 import { openLovedOnePage, pressButtons, renderLovedOnePage } from '@test/helpers/render-memorial';
-import { createSeededServices } from '@test/helpers/seeded-services';
 import { pressButton, runAction, typeText } from '@test/helpers/user-actions';
 
 function renderPhotos(photoCount, options = {}) {
@@ -64,11 +64,23 @@ describe('adding photos', () => {
     expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
   });
 
-  it('deletes the temporary files of an earlier launch', async () => {
-    const services = await createSeededServices();
+  it('adds the photos of an interrupted pick at the next launch', async () => {
+    const services = await renderLovedOnePage();
+    jest.spyOn(services.photoLibrary, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+    await pressButtons('Add a memory', /^Add photos/);
+
+    services.photoLibrary.pendingNames = ['first.jpg'];
+    await restartApp(services);
+    await openLovedOnePage();
+
+    expect(countMountedPhotos()).toBe(1);
+  });
+
+  it('deletes the temporary files of an earlier launch only after the unlock', async () => {
+    const services = await renderLockedApp();
     services.fileSystem.seedFile('file:///app/Caches/Print/summary.pdf');
 
-    await launchApp(services);
+    await unlockApp(services);
 
     expect(services.fileSystem.listFileUris()).toEqual([]);
   });

@@ -5,7 +5,7 @@ import { Text } from '@/shared/components/text';
 import { Landscape } from '@/shared/illustrations/landscape';
 import { HERO_CORNERS, SPACING } from '@/shared/theme/metrics';
 
-const PICTURE_HEIGHT_FRACTION = 0.4;
+const PICTURE_HEIGHT_FRACTION = 0.44;
 
 /** `children` are its actions. */
 export function MemorialEmptyState({ children }: PropsWithChildren): ReactNode {

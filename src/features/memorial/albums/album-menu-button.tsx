@@ -28,7 +28,7 @@ export function AlbumMenuButton({ album }: { album: Album }): ReactNode {
       icon: 'trash',
       tone: 'danger',
       title: 'Delete this album?',
-      message: 'The memories in it are kept, and move to their main page.',
+      message: 'Its memories are kept, and move to the main page.',
       actions: [
         { label: 'Delete album', tone: 'danger', onPress: () => deletion.mutate(album.id) },
       ],

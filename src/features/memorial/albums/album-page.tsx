@@ -32,13 +32,13 @@ export function AlbumPage({ album }: { album: Album }): ReactNode {
     <ScreenFrame
       header={
         <ScreenHeader>
-          <AlbumMenuButton album={album} />
           <IconButton
             icon="add"
             tone="primary"
             label={addAction.label}
             onPress={addAction.onPress}
           />
+          <AlbumMenuButton album={album} />
         </ScreenHeader>
       }
     >
@@ -65,7 +65,7 @@ export function AlbumPage({ album }: { album: Album }): ReactNode {
             </View>
           }
           ListEmptyComponent={
-            <ListInvitation message="Photos, voices and words can all go in here.">
+            <ListInvitation message="Room for photos, voices and words.">
               <Button label="Add the first memory" tone="accent" onPress={addAction.onPress} />
             </ListInvitation>
           }

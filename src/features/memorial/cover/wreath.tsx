@@ -40,9 +40,11 @@ export function Wreath({ id, name, height, topInset = 0 }: WreathProps): ReactNo
           {HALO_RADII.map((radius) => (
             <Circle key={radius} r={radius} fill={colors.highlight} opacity={0.1} />
           ))}
-          <SprigShape color="hillMiddle" hasBlossoms transform={SPRIG_TRANSFORM} />
-          <G transform="scale(-1 1)">
-            <SprigShape color="hillMiddle" hasBlossoms transform={SPRIG_TRANSFORM} />
+          <G opacity={0.66}>
+            <SprigShape hasBlossoms transform={SPRIG_TRANSFORM} />
+            <G transform="scale(-1 1)">
+              <SprigShape hasBlossoms transform={SPRIG_TRANSFORM} />
+            </G>
           </G>
         </Svg>
         <Monogram id={id} name={name} size={MONOGRAM_DIAMETER * scale} />

@@ -13,7 +13,7 @@ export function ListInvitation({
   return (
     <View style={styles.container}>
       <Sprig height={96} hasBlossoms />
-      <Text variant="quote" color="textSecondary" align="center">
+      <Text variant="quote" color="textSecondary" align="center" maxFontSizeMultiplier={1.6}>
         {message}
       </Text>
       {children}

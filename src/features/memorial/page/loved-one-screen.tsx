@@ -69,7 +69,6 @@ export function LovedOneScreen(): ReactNode {
             <PageHeader
               lovedOne={lovedOne}
               coverHeight={insets.top + coverHeight}
-              onPickCover={coverImport.startImport}
               onAddMemory={openAddSheet}
             />
             {albums.length > 0 && (
@@ -84,7 +83,13 @@ export function LovedOneScreen(): ReactNode {
           </>
         }
         ListEmptyComponent={
-          section.rows && <SectionEmptyState sectionName={sectionName} onAddMemory={openAddSheet} />
+          section.rows && (
+            <SectionEmptyState
+              sectionName={sectionName}
+              onPickCover={lovedOne.coverPhotoPath ? undefined : coverImport.startImport}
+              onAddMemory={openAddSheet}
+            />
+          )
         }
         ListFooterComponent={
           <View style={styles.footer}>

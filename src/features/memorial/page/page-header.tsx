@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LovedOne } from '@/domain/loved-one';
 import { Cover } from '@/features/memorial/cover/cover';
 import { formatLifeDates } from '@/features/memorial/memorial-text';
-import { Chip } from '@/shared/components/chip';
 import { IconButton } from '@/shared/components/icon-button';
 import { Text } from '@/shared/components/text';
 import { SPACING } from '@/shared/theme/metrics';
@@ -13,28 +12,15 @@ import { SPACING } from '@/shared/theme/metrics';
 interface PageHeaderProps {
   lovedOne: LovedOne;
   coverHeight: number;
-  onPickCover: () => void;
   onAddMemory: () => void;
 }
 
-export function PageHeader({
-  lovedOne,
-  coverHeight,
-  onPickCover,
-  onAddMemory,
-}: PageHeaderProps): ReactNode {
+export function PageHeader({ lovedOne, coverHeight, onAddMemory }: PageHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const datesText = formatLifeDates(lovedOne, 'day');
   return (
     <>
-      <View>
-        <Cover lovedOne={lovedOne} height={coverHeight} topInset={insets.top} />
-        {!lovedOne.coverPhotoPath && (
-          <View style={styles.coverButton}>
-            <Chip icon="photo" label="Cover" aria-label="Add a cover photo" onPress={onPickCover} />
-          </View>
-        )}
-      </View>
+      <Cover lovedOne={lovedOne} height={coverHeight} topInset={insets.top} />
       <View style={styles.identity}>
         <View style={styles.nameRow}>
           <View style={styles.titles}>

@@ -32,20 +32,30 @@ export function SectionHeader({
 
 interface SectionEmptyStateProps {
   sectionName: SectionName;
+  /** Omitted once the page has a cover photo. */
+  onPickCover?: () => void;
   onAddMemory: () => void;
 }
 
-export function SectionEmptyState({ sectionName, onAddMemory }: SectionEmptyStateProps): ReactNode {
+export function SectionEmptyState({
+  sectionName,
+  onPickCover,
+  onAddMemory,
+}: SectionEmptyStateProps): ReactNode {
   if (sectionName === 'journal') {
     return <ListInvitation message="Entries you link to them will gather here." />;
   }
   return (
     <ListInvitation message="Something they said, a habit, an ordinary day. Small things count.">
-      <Button label="Keep a memory" tone="accent" onPress={onAddMemory} />
+      <View style={styles.actions}>
+        <Button label="Keep a memory" tone="accent" onPress={onAddMemory} />
+        {onPickCover && <Button label="Add a cover photo" tone="plain" onPress={onPickCover} />}
+      </View>
     </ListInvitation>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: SPACING.xs },
   header: { gap: 14, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: 14 },
 });

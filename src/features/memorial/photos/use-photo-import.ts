@@ -51,7 +51,7 @@ export function usePhotoImport(operation: ImportOperation): PhotoImport {
     showDialog({
       icon: 'photo',
       title: errorMessage?.title ?? `${formatCount(unreadableNames.length, 'photo')} left out`,
-      message: sentences.filter(Boolean).join(' '),
+      message: sentences.filter(Boolean).join('\n'),
       dismissLabel: 'OK',
     });
   }
