@@ -34,15 +34,23 @@ function renderTick({ position, label }: AxisTick): Html {
   `;
 }
 
-function renderRun(run: SeriesPoint[]): Html {
-  const points = run.map(({ position, averageScore }) => ({
-    x: getX(position),
-    y: getY(averageScore),
-  }));
-  return html`
-    <polyline points="${points.map(({ x, y }) => `${x},${y}`).join(' ')}" />
-    ${points.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="4.5" />`)}
-  `;
+function renderLine(points: SeriesPoint[], lineStyle: 'solid' | 'dotted'): Html {
+  const coordinates = points.map((point) => `${getX(point.position)},${getY(point.averageScore)}`);
+  return html`<polyline class="${lineStyle}" points="${coordinates.join(' ')}" />`;
+}
+
+function renderPoint({ position, averageScore }: SeriesPoint): Html {
+  return html`<circle cx="${getX(position)}" cy="${getY(averageScore)}" r="4.5" />`;
+}
+
+/** The solid line of each run covers the dotted line, which stays visible across the gaps. */
+function renderRuns(runs: SeriesPoint[][]): Html[] {
+  const points = runs.flat();
+  return [
+    renderLine(points, 'dotted'),
+    ...runs.map((run) => renderLine(run, 'solid')),
+    ...points.map(renderPoint),
+  ];
 }
 
 /** Position and axis labels carry every value, so the chart reads the same in grayscale. */
@@ -57,7 +65,7 @@ export function renderChartSvg(series: MoodSeries): Html {
       viewBox="0 0 ${WIDTH} ${HEIGHT}"
     >
       ${MOOD_SCORES.map(renderGridLine)} ${listAxisTicks(series).map(renderTick)}
-      ${series.runs.map(renderRun)}
+      ${renderRuns(series.runs)}
     </svg>
   `;
 }

@@ -108,6 +108,11 @@ export const DOCUMENT_STYLES = css`
     stroke: var(--accent);
     stroke-width: 2;
   }
+  .chart .dotted {
+    stroke-width: 1.5;
+    stroke-linecap: round;
+    stroke-dasharray: 0.1 5;
+  }
   .chart circle {
     fill: var(--accent);
     stroke: white;
