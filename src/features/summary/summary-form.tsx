@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { getTrailingRange } from '@/domain/calendar-date';
@@ -23,12 +23,14 @@ export function SummaryForm(): ReactNode {
     setSelection((previous) => ({ ...previous, ...changes }));
   }
 
-  function toggleEntry(entryId: string): void {
-    const excludedEntryIds = new Set(selection.excludedEntryIds);
-    if (excludedEntryIds.has(entryId)) excludedEntryIds.delete(entryId);
-    else excludedEntryIds.add(entryId);
-    updateSelection({ excludedEntryIds });
-  }
+  const toggleEntry = useCallback((entryId: string): void => {
+    setSelection((previous) => {
+      const excludedEntryIds = new Set(previous.excludedEntryIds);
+      if (excludedEntryIds.has(entryId)) excludedEntryIds.delete(entryId);
+      else excludedEntryIds.add(entryId);
+      return { ...previous, excludedEntryIds };
+    });
+  }, []);
 
   return (
     <>

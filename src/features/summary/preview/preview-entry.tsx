@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findPrompt } from '@/content/find-prompt';
@@ -15,7 +15,7 @@ import { usePageStyles } from './page-styles';
 interface PreviewEntryProps {
   entry: SummaryEntry;
   isIncluded: boolean;
-  onToggle: () => void;
+  onToggle: (entryId: string) => void;
 }
 
 function EntryBody({ entry }: { entry: SummaryEntry }): ReactNode {
@@ -34,7 +34,11 @@ function EntryBody({ entry }: { entry: SummaryEntry }): ReactNode {
   );
 }
 
-export function PreviewEntry({ entry, isIncluded, onToggle }: PreviewEntryProps): ReactNode {
+export const PreviewEntry = memo(function PreviewEntry({
+  entry,
+  isIncluded,
+  onToggle,
+}: PreviewEntryProps): ReactNode {
   const pageStyles = usePageStyles();
   const title = entry.title || UNTITLED_ENTRY_LABEL;
   const dateText = formatDate(entry.entryDate, 'shortDate');
@@ -47,7 +51,7 @@ export function PreviewEntry({ entry, isIncluded, onToggle }: PreviewEntryProps)
         aria-checked={isIncluded}
         aria-label={`${title}, ${details}`}
         style={[pageStyles.divider, styles.header]}
-        onPress={onToggle}
+        onPress={() => onToggle(entry.id)}
       >
         <View style={styles.texts}>
           <Text
@@ -66,7 +70,7 @@ export function PreviewEntry({ entry, isIncluded, onToggle }: PreviewEntryProps)
       {isIncluded && entry.body !== null && <EntryBody entry={entry} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },

@@ -50,7 +50,7 @@ export function PreviewList({
         <PreviewEntry
           entry={item}
           isIncluded={includedEntries.has(item)}
-          onToggle={() => onToggleEntry(item.id)}
+          onToggle={onToggleEntry}
         />
       )}
       ListHeaderComponent={
