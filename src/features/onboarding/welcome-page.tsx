@@ -12,7 +12,12 @@ import { PageIndicator } from './page-indicator';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.43;
 
-export function WelcomePage({ onContinue }: { onContinue: () => void }): ReactNode {
+interface WelcomePageProps {
+  onContinue: () => void;
+  onRestore: () => void;
+}
+
+export function WelcomePage({ onContinue, onRestore }: WelcomePageProps): ReactNode {
   const { height } = useWindowDimensions();
   return (
     <Screen
@@ -20,6 +25,7 @@ export function WelcomePage({ onContinue }: { onContinue: () => void }): ReactNo
         <>
           <PageIndicator pageName="welcome" />
           <Button label="Begin" onPress={onContinue} />
+          <Button label="Restore from a backup" tone="plain" isCompact onPress={onRestore} />
         </>
       }
     >
