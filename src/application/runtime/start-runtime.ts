@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { recoverInterruptedTasks } from '@/application/backup/roll-back-restore';
 import { createDateStore } from '@/application/date/date-store';
 import { eraseStoredData, isErasePending } from '@/application/erase/erase-stored-data';
 import { createLockStore } from '@/application/lock/lock-store';
@@ -36,7 +37,7 @@ export async function startRuntime(
     loadEntitlementStore(services),
   ]);
   const database = await initializeDatabase(await services.openSqlConnection());
-  return {
+  const runtime: Runtime = {
     ...services,
     database,
     dateStore: createDateStore(services.clock),
@@ -48,6 +49,8 @@ export async function startRuntime(
     settingsStore,
     restartApp,
   };
+  await recoverInterruptedTasks(runtime);
+  return runtime;
 }
 
 export async function stopRuntime({ database, queryClient }: Runtime): Promise<void> {
