@@ -17,7 +17,7 @@ const PRIVACY_FACTS: readonly Fact[] = [
     icon: 'shield',
     title: 'Your journal is only on this phone',
     description:
-      'There is no account and no cloud copy. If you lose the phone or delete the app, the journal goes with it.',
+      'There is no account and no cloud copy. If you lose the phone or delete the app, only a backup you’ve made can bring it back.',
   },
   {
     icon: 'hide',
