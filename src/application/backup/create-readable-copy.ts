@@ -60,7 +60,7 @@ export async function createReadableCopy(
       const sourceUri = getMediaFileUri(fileSystem, copy.mediaPath);
       await fileSystem.copyFile(sourceUri, joinUri(parentUri, copy.fileName));
     });
-    const archive = await stageArchive(runtime, 'Rosemary readable copy', {
+    const archive = await stageArchive(runtime, 'Rosemary journal', {
       ...scaleProgress(options, 0.5, 1),
       sourceUris: [directoryUri],
     });

@@ -40,7 +40,7 @@ export function BackupReminderCard(): ReactNode {
           <Text variant="caption" color="textSecondary">
             {lastBackupDate
               ? `What you’ve added since ${formatDate(lastBackupDate, 'longDate')} is only on this phone.`
-              : 'Everything you’ve kept here is only on this phone.'}
+              : 'Your journal lives only on this phone.'}
           </Text>
         </View>
       </View>

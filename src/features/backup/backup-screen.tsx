@@ -17,7 +17,11 @@ import { formatDate } from '@/shared/format/date-format';
 
 import { RecordCountGrid } from './record-count-grid';
 
-function BackupStatusCard({ hasContent }: { hasContent: boolean }): ReactNode {
+function openRestore(): void {
+  router.navigate('/backup/restore');
+}
+
+function BackupStatusCard(): ReactNode {
   const lastBackupDate = useLastBackupDate();
   return (
     <HeroCard>
@@ -28,18 +32,15 @@ function BackupStatusCard({ hasContent }: { hasContent: boolean }): ReactNode {
         {lastBackupDate ? formatDate(lastBackupDate, 'longDate') : 'None yet'}
       </Text>
       <Text color="onHeroMuted">
-        {hasContent
-          ? 'Your journal lives only on this phone. A backup is one locked file that brings it all back on another.'
-          : 'Once you have written something, you can keep it safe here in one locked file.'}
+        Your journal lives only on this phone. A backup is one locked file that brings it all back
+        on another.
       </Text>
-      {hasContent && (
-        <Button
-          label="Make a backup"
-          icon="archive"
-          tone="heroPrimary"
-          onPress={() => router.navigate('/backup/create')}
-        />
-      )}
+      <Button
+        label="Make a backup"
+        icon="archive"
+        tone="heroPrimary"
+        onPress={() => router.navigate('/backup/create')}
+      />
     </HeroCard>
   );
 }
@@ -49,31 +50,38 @@ export function BackupScreen(): ReactNode {
   const header = <ScreenHeader title="Backup" />;
   if (!counts) return <Screen header={header} />;
 
-  const hasContent = hasRecords(counts);
+  if (!hasRecords(counts)) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          title="Nothing to back up yet"
+          message="Once you’ve written something, you can keep it safe from here. Coming from another phone?"
+        >
+          <Button label="Restore from a backup" icon="history" onPress={openRestore} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen header={header}>
-      <BackupStatusCard hasContent={hasContent} />
+      <BackupStatusCard />
       <RowGroup>
         <ListRow
           icon="history"
           label="Restore from a backup"
           description="Adds what is missing, deletes nothing"
-          onPress={() => router.navigate('/backup/restore')}
+          onPress={openRestore}
         />
-        {hasContent && (
-          <ListRow
-            icon="document"
-            label="Make a readable copy"
-            description="To read or print on any computer"
-            onPress={() => router.navigate('/backup/readable-copy')}
-          />
-        )}
+        <ListRow
+          icon="document"
+          label="Make a readable copy"
+          description="To read or print on any computer"
+          onPress={() => router.navigate('/backup/readable-copy')}
+        />
       </RowGroup>
-      {hasContent && (
-        <Section title="On this phone">
-          <RecordCountGrid counts={counts} />
-        </Section>
-      )}
+      <Section title="On this phone">
+        <RecordCountGrid counts={counts} />
+      </Section>
     </Screen>
   );
 }

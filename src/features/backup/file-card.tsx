@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/components/card';
@@ -6,22 +6,30 @@ import { IconBadge } from '@/shared/components/icon-badge';
 import { Text } from '@/shared/components/text';
 import { formatFileSize } from '@/shared/format/size-format';
 
+/** Keeps the date in a file name on one line. */
+const NON_BREAKING_HYPHEN = '\u2011';
+
 interface FileCardProps {
   file: { name: string; sizeBytes: number };
   isEncrypted: boolean;
 }
 
-export function FileCard({ file, isEncrypted }: FileCardProps): ReactNode {
+/** `children` are the buttons at its right. */
+export function FileCard({
+  file,
+  isEncrypted,
+  children,
+}: PropsWithChildren<FileCardProps>): ReactNode {
   return (
     <Card accessible style={styles.card}>
       <IconBadge icon={isEncrypted ? 'lock' : 'document'} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{file.name}</Text>
+        <Text variant="bodyStrong">{file.name.replaceAll('-', NON_BREAKING_HYPHEN)}</Text>
         <Text variant="caption" color="textMuted">
-          {formatFileSize(file.sizeBytes)} ·{' '}
-          {isEncrypted ? 'Locked with a password' : 'No password'}
+          {formatFileSize(file.sizeBytes)} · {isEncrypted ? 'Locked' : 'No password'}
         </Text>
       </View>
+      {children}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ function NewPasswordPage({ onCreated }: { onCreated: (backup: CreatedBackup) => 
       <StepIntro
         eyebrow="Step 1 of 2"
         title="Choose a password"
-        message={`It locks the file, so only you can open it. Use at least ${MIN_PASSWORD_LENGTH} characters. Five unrelated words work well.`}
+        message={`It locks the file. Use at least ${MIN_PASSWORD_LENGTH} characters. Five unrelated words work well.`}
       />
       <Notice
         icon="key"

@@ -45,8 +45,8 @@ export function SaveBackupPage({ backup }: { backup: CreatedBackup }): ReactNode
     >
       <StepIntro
         eyebrow="Step 2 of 2"
-        title="Now keep it somewhere safe"
-        message="Choose a place you could reach without this phone: a cloud drive, a computer or a memory stick."
+        title="Now save it somewhere safe"
+        message="The file is ready, but not saved yet. Choose a place you could reach without this phone, such as a cloud drive or a computer."
       />
       <FileCard file={backup.archive} isEncrypted />
       <Notice

@@ -19,6 +19,10 @@ export interface JournalDay {
   entries: Entry[];
 }
 
+function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
 export function renderEntry(entry: Entry | Draft, lovedOnes: readonly LovedOne[]): Html {
   const prompt = entry.promptId && findPrompt(entry.promptId);
   const details = [
@@ -35,23 +39,44 @@ export function renderEntry(entry: Entry | Draft, lovedOnes: readonly LovedOne[]
 
 function renderCheckIn({ score, emotions, note }: MoodLog): Html {
   return html`<div class="check-in">
-    <p class="label">
-      <strong>${MOOD_LABELS[score]}</strong>${emotions.map((emotion) => ` · ${emotion}`)}
-    </p>
+    <p class="label"><strong>${MOOD_LABELS[score]}</strong>${formatEmotions(emotions)}</p>
     ${note && html`<div class="aside">${renderProse(note)}</div>`}
   </div>`;
 }
 
-export function renderDay(
-  { date, moodLog, entries }: JournalDay,
-  lovedOnes: readonly LovedOne[],
-): Html {
+function formatEmotions(emotions: readonly string[]): string {
+  return emotions.map((emotion) => ` · ${emotion}`).join('');
+}
+
+function renderCheckInRow({ date, score, emotions }: MoodLog): Html {
+  return html`<li value="${getDayOfMonth(date)}">
+    ${MOOD_LABELS[score]}${formatEmotions(emotions)}
+  </li>`;
+}
+
+function renderDay({ date, moodLog, entries }: JournalDay, lovedOnes: readonly LovedOne[]): Html {
   const textLength = entries.reduce((length, { body }) => length + body.length, 0);
   return html`<div class="day ${textLength < SHORT_DAY_LENGTH && 'short'}">
     <time datetime="${date}">
-      <b>${Number(date.slice(8))}</b>
+      <b>${getDayOfMonth(date)}</b>
       <span class="label">${formatDate(date, 'shortWeekday')}</span>
     </time>
     ${moodLog && renderCheckIn(moodLog)} ${entries.map((entry) => renderEntry(entry, lovedOnes))}
   </div>`;
+}
+
+function hasWriting({ entries, moodLog }: JournalDay): boolean {
+  return entries.length > 0 || Boolean(moodLog?.note);
+}
+
+/** Check-ins without any writing follow in a compact list, so that they do not crowd the entries. */
+export function renderMonthDays(days: readonly JournalDay[], lovedOnes: readonly LovedOne[]): Html {
+  const moodLogs = days.filter((day) => !hasWriting(day)).flatMap(({ moodLog }) => moodLog ?? []);
+  const checkInList = html`<aside class="check-ins">
+    <h3 class="label">Other days this month</h3>
+    <ol>
+      ${moodLogs.map(renderCheckInRow)}
+    </ol>
+  </aside>`;
+  return html`${days.filter(hasWriting).map((day) => renderDay(day, lovedOnes))}${moodLogs.length > 0 && checkInList}`;
 }

@@ -6,7 +6,7 @@ import { formatCount } from '@/domain/text';
 import { formatDate, formatDateRange } from '@/shared/format/date-format';
 
 import { groupItems } from './group-items';
-import { type JournalDay, renderDay, renderEntry } from './journal-day';
+import { type JournalDay, renderEntry, renderMonthDays } from './journal-day';
 import { JOURNAL_STYLES } from './journal-styles';
 import { compareCreatedAt, type Memorial } from './memorials';
 import { renderPage, SPRIG_SVG } from './page-frame';
@@ -62,14 +62,11 @@ function renderContents(monthStartDates: CalendarDate[], memorials: readonly Mem
   return html`<nav>${renderLinkRow('Memorials', memorialLinks)}${yearRows}</nav>`;
 }
 
-function renderSection(id: string, title: string, children: Html[]): HtmlValue {
-  return (
-    children.length > 0 &&
-    html`<section id="${id}">
-      <h2>${title}</h2>
-      ${children}
-    </section>`
-  );
+function renderSection(id: string, title: string, content: HtmlValue): Html {
+  return html`<section id="${id}">
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
 }
 
 export function renderJournalPage(
@@ -82,7 +79,7 @@ export function renderJournalPage(
     renderSection(
       startDate,
       formatDate(startDate, 'monthYear'),
-      monthDays.map((day) => renderDay(day, content.lovedOnes)),
+      renderMonthDays(monthDays, content.lovedOnes),
     ),
   );
   const drafts = [...content.drafts]
@@ -93,6 +90,8 @@ export function renderJournalPage(
     styles: JOURNAL_STYLES,
     currentDate,
     body: html`${renderTitlePage(content, days)}${renderContents([...daysByMonth.keys()], memorials)}
-      <main>${monthSections}${renderSection('drafts', 'Drafts', drafts)}</main>`,
+      <main>
+        ${monthSections}${drafts.length > 0 && renderSection('drafts', 'Drafts', drafts)}
+      </main>`,
   });
 }

@@ -67,7 +67,30 @@ export const JOURNAL_STYLES = css`
   article .label {
     break-before: avoid;
   }
+  .check-ins {
+    margin: 2rem 0 0 4.5rem;
+    padding-top: 0.8rem;
+    border-top: 1px solid var(--rule);
+    break-inside: avoid;
+  }
+  .check-ins ol {
+    margin-top: 0.4rem;
+    padding: 0;
+    columns: 14rem;
+    color: var(--muted);
+    font-size: 0.8rem;
+  }
+  .check-ins li {
+    margin-left: 1.5rem;
+    break-inside: avoid;
+  }
+  .check-ins li::marker {
+    color: var(--accent);
+  }
   @media screen and (max-width: 700px) {
+    .check-ins {
+      margin-left: 0;
+    }
     .day {
       padding-left: 3.4rem;
     }

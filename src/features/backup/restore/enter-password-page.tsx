@@ -12,6 +12,7 @@ import {
 } from '@/features/backup/password-visibility';
 import { StepIntro } from '@/features/backup/step-intro';
 import { Button } from '@/shared/components/button';
+import { IconButton } from '@/shared/components/icon-button';
 import { Screen } from '@/shared/components/screen';
 import { TextField } from '@/shared/components/text-field';
 
@@ -43,21 +44,15 @@ export function EnterPasswordPage({
   }, [isPasswordWrong, setError]);
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <Button label="Open the backup" onPress={submitForm} />
-          <Button label="Choose another file" tone="plain" isCompact onPress={onChangeFile} />
-        </>
-      }
-    >
+    <Screen header={header} footer={<Button label="Open the backup" onPress={submitForm} />}>
       <StepIntro
         eyebrow="From a backup"
         title="Type its password"
-        message="It’s the one you chose when you made this backup."
+        message="You chose it when you made this backup."
       />
-      <FileCard file={backup} isEncrypted />
+      <FileCard file={backup} isEncrypted>
+        <IconButton icon="close" label="Choose another file" tone="muted" onPress={onChangeFile} />
+      </FileCard>
       <TextField
         {...visibility.inputProps}
         control={control}

@@ -44,7 +44,7 @@ export function PickFilePage({
       <StepIntro
         eyebrow="From a backup"
         title="Bring your journal back"
-        message="Look for a file named “Rosemary backup” with a date. You’ll see what it holds before anything changes."
+        message="Look for a file named “Rosemary backup”. You’ll see what it holds before anything changes."
       />
       <Notice
         tone="accent"
