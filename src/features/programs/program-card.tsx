@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
@@ -18,7 +18,11 @@ interface ProgramCardProps {
   progress?: ProgramProgress;
 }
 
-export function ProgramCard({ program, progress }: ProgramCardProps): ReactNode {
+/** Memoized, so that a change to one program does not render every illustration again. */
+export const ProgramCard = memo(function ProgramCard({
+  program,
+  progress,
+}: ProgramCardProps): ReactNode {
   const styles = useStyles();
   const statusText = formatProgramStatus(program, progress, useCurrentDate());
   return (
@@ -39,7 +43,7 @@ export function ProgramCard({ program, progress }: ProgramCardProps): ReactNode 
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   card: {
