@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { commitMediaFile } from '@/application/memories/commit-media-file';
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
@@ -12,7 +13,7 @@ import { MAX_CAPTION_LENGTH, type MemoryLocation } from '@/domain/memory-item';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
 import type { PickDocumentOptions, PickedDocument } from '@/infrastructure/files/document-picker';
 import { getFileExtension } from '@/infrastructure/files/file-uri';
-import { deleteMediaFile, moveFileToMedia } from '@/infrastructure/files/media-files';
+import { moveFileToMedia } from '@/infrastructure/files/media-files';
 import { createStagingFileUri } from '@/infrastructure/files/temporary-files';
 
 import { insertVoiceMemory } from './insert-voice-memory';
@@ -58,22 +59,17 @@ export async function importAudioFile(
   if (file === null) return 'cancelled';
 
   let stagedUri = file.uri;
-  let filePath: string | undefined;
   try {
     if (file.sizeBytes === 0) throw new AppError('EmptyFile', 'sizeBytes of the picked file is 0');
     stagedUri = await renameByContent(runtime, file);
     const durationSec = await readDurationSec(runtime, stagedUri);
-    filePath = await moveFileToMedia(fileSystem, stagedUri);
-    await insertVoiceMemory(runtime, {
-      ...location,
-      id: randomUUID(),
-      filePath,
-      durationSec,
-      caption: createInitialCaption(file.name),
-    });
+    const caption = createInitialCaption(file.name);
+    const filePath = await moveFileToMedia(fileSystem, stagedUri);
+    await commitMediaFile(fileSystem, filePath, () =>
+      insertVoiceMemory(runtime, { ...location, id: randomUUID(), filePath, durationSec, caption }),
+    );
     return 'imported';
-  } catch (error) {
-    await (filePath ? deleteMediaFile(fileSystem, filePath) : fileSystem.deleteFile(stagedUri));
-    throw error;
+  } finally {
+    await fileSystem.deleteFile(stagedUri);
   }
 }

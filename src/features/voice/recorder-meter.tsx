@@ -52,7 +52,7 @@ export function RecorderMeter(): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  meter: { gap: SPACING.lg },
+  meter: { gap: SPACING.lg, marginBottom: SPACING.sm },
   readout: { alignItems: 'center' },
   phase: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   indicator: { width: 7, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.danger },

@@ -25,8 +25,7 @@ interface RecorderSheetProps extends MemoryLocation {
 function getDescription(takeCount: number, isReviewing: boolean): string | undefined {
   if (takeCount === 0) return undefined;
   if (!isReviewing) return 'What you recorded before is still kept.';
-  if (takeCount === 1) return 'Listen back, if you like.';
-  return `Choose one to save. The ${takeCount === 2 ? 'other is' : 'others are'} then discarded.`;
+  return takeCount === 1 ? 'Listen back, if you like.' : 'Only the take you save is kept.';
 }
 
 /** Every way of closing the sheet keeps what was recorded, as an unsaved take. */

@@ -13,6 +13,7 @@ const ACCESSIBILITY_STEP_FRACTION = 0.1;
 interface SeekBarProps {
   /** A UUID, which determines the bars. They are decorative and do not measure the audio. */
   id: string;
+  label: string;
   positionSec: number;
   /** Null disables seeking. */
   durationSec: number | null;
@@ -32,6 +33,7 @@ function createAmplitudes(id: string): number[] {
 
 export function SeekBar({
   id,
+  label,
   positionSec,
   durationSec,
   onScrub,
@@ -68,7 +70,7 @@ export function SeekBar({
       <View
         accessible
         role="slider"
-        aria-label="Playback position"
+        aria-label={label}
         aria-valuemin={0}
         aria-valuemax={durationSec}
         aria-valuenow={Math.floor(positionSec)}

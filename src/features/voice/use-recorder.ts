@@ -11,11 +11,11 @@ import {
   stopRecording,
 } from '@/application/voice/recording-operations';
 import type { RecorderPhase } from '@/application/voice/recording-store';
+import { useAudioInterruption } from '@/application/voice/use-audio-interruption';
 import type { MemoryLocation } from '@/domain/memory-item';
+import { triggerLightHaptic } from '@/shared/haptics/trigger-light-haptic';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 import { usePermissionDialog } from '@/shared/overlay/use-permission-dialog';
-import { useAudioInterruption } from '@/application/voice/use-audio-interruption';
-import { triggerLightHaptic } from '@/shared/haptics/trigger-light-haptic';
 
 const POLL_INTERVAL_MS = 100;
 

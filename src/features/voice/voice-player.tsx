@@ -57,6 +57,7 @@ export function VoicePlayer({ item }: VoicePlayerProps): ReactNode {
   if (filePath === null || isFileMissing) return <MissingFileRow />;
 
   const { playFile, pausePlayback, seekFile } = playbackStore.getState();
+  const title = caption || 'voice note';
   const positionSec = scrubPositionSec ?? progress.positionSec;
   const isStarted = progress.isPlaying || positionSec > 0 || scrubPositionSec !== null;
   const displayedSec = isStarted ? positionSec : durationSec;
@@ -65,12 +66,13 @@ export function VoicePlayer({ item }: VoicePlayerProps): ReactNode {
       <View style={styles.row}>
         <IconButton
           icon={progress.isPlaying ? 'pause' : 'play'}
-          label={`${progress.isPlaying ? 'Pause' : 'Play'} ${caption || 'voice note'}`}
+          label={`${progress.isPlaying ? 'Pause' : 'Play'} ${title}`}
           tone="primary"
           onPress={progress.isPlaying ? pausePlayback : () => void playFile(filePath)}
         />
         <SeekBar
           id={id}
+          label={`Position in ${title}`}
           positionSec={positionSec}
           durationSec={durationSec}
           onScrub={setScrubPositionSec}
