@@ -119,6 +119,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['react-native-android-widget', ANDROID_WIDGETS],
     './plugins/with-android-backup-rules.ts',
+    './plugins/with-notification-icon.ts',
   ],
 };
 

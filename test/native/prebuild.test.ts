@@ -103,6 +103,12 @@ describe('Android', () => {
     });
   });
 
+  it("includes the reminder's status bar icon", async () => {
+    const { vector } = await readAndroidXml('res/drawable/ic_notification.xml');
+
+    expect(vector.path).toHaveLength(6);
+  });
+
   it('disables remote updates', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
