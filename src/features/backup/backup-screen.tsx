@@ -6,6 +6,7 @@ import { useLastBackupDate } from '@/application/backup/use-backup-reminder';
 import { useScreenQuery } from '@/application/runtime/use-screen-query';
 import { hasRecords } from '@/domain/backup/journal-records';
 import { Button } from '@/shared/components/button';
+import { EmptyState } from '@/shared/components/empty-state';
 import { HeroCard } from '@/shared/components/hero-card';
 import { ListRow } from '@/shared/components/list-row';
 import { RowGroup } from '@/shared/components/row-group';

@@ -21,10 +21,12 @@ export function FileCard({
   children,
 }: PropsWithChildren<FileCardProps>): ReactNode {
   return (
-    <Card accessible style={styles.card}>
+    <Card style={styles.card}>
       <IconBadge icon={isEncrypted ? 'lock' : 'document'} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{file.name.replaceAll('-', NON_BREAKING_HYPHEN)}</Text>
+      <View accessible style={styles.texts}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {file.name.replaceAll('-', NON_BREAKING_HYPHEN)}
+        </Text>
         <Text variant="caption" color="textMuted">
           {formatFileSize(file.sizeBytes)} · {isEncrypted ? 'Locked' : 'No password'}
         </Text>

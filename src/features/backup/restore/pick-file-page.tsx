@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ERROR_MESSAGES } from '@/application/errors/error-messages';
 import type { ErrorCode } from '@/domain/app-error';
 import { StepIntro } from '@/features/backup/step-intro';
+import { ScreenWakeLock } from '@/features/voice/screen-wake-lock';
 import { Button } from '@/shared/components/button';
 import { Notice } from '@/shared/components/notice';
 import { Screen } from '@/shared/components/screen';
@@ -52,6 +53,8 @@ export function PickFilePage({
         title="Nothing on this phone is deleted"
         message="A restore only adds what is missing."
       />
+      {/* Copying a large file from a cloud drive can outlast the screen timeout. */}
+      {isPicking && <ScreenWakeLock />}
     </Screen>
   );
 }
