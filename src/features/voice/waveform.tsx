@@ -43,5 +43,5 @@ const useStyles = createStyleHook((colors) => ({
     pointerEvents: 'none',
   },
   bar: { width: BAR_WIDTH, flexShrink: 1, borderRadius: BAR_WIDTH, backgroundColor: colors.accent },
-  inactiveBar: { opacity: 0.3 },
+  inactiveBar: { opacity: 0.36 },
 }));
