@@ -1,7 +1,11 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import { version } from './package.json';
+import { COLORS } from './src/shared/theme/colors';
 
 const APPLICATION_ID = 'app.rosemary.journal';
 
@@ -73,7 +77,13 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  icon: './assets/icons/icon.png',
   ios: {
+    icon: {
+      light: './assets/icons/icon.png',
+      dark: './assets/icons/icon-dark.png',
+      tinted: './assets/icons/icon-tinted.png',
+    },
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
@@ -94,12 +104,26 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/adaptive-icon-monochrome.png',
+      backgroundColor: COLORS.light.accent,
+    },
     allowBackup: false,
     permissions: ['android.permission.POST_NOTIFICATIONS', 'com.android.vending.BILLING'],
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash-light.png',
+        imageWidth: 180,
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/icons/splash-dark.png', backgroundColor: COLORS.dark.background },
+      },
+    ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE }],
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
     [

@@ -72,6 +72,29 @@ describe('Android', () => {
     ]);
   });
 
+  it('has an adaptive icon with a monochrome layer', async () => {
+    const icon = await readAndroidXml('res/mipmap-anydpi-v26/ic_launcher.xml');
+
+    expect(Object.keys(icon['adaptive-icon'])).toEqual([
+      '$',
+      'background',
+      'foreground',
+      'monochrome',
+    ]);
+  });
+
+  it.each([
+    ['values', '#F4F2EB'],
+    ['values-night', '#111714'],
+  ])('sets the splash background in %s to %s', async (directory, expectedColor) => {
+    const { resources } = await readAndroidXml(`res/${directory}/colors.xml`);
+
+    expect(resources.color).toContainEqual({
+      $: { name: 'splashscreen_background' },
+      _: expectedColor,
+    });
+  });
+
   it('removes the unused permissions that libraries declare', () => {
     expect(listPermissions({ isRemoved: true })).toEqual([
       'ACCESS_NOTIFICATION_POLICY',
