@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { type Entry, entrySchema } from './entry';
-import { timestampSchema } from './local-time';
+import { type Timestamp, timestampSchema } from './local-time';
 import { type MoodLog, type MoodScore, moodScoreSchema } from './mood-log';
 import { createExcerpt } from './search';
 import { isBlank } from './text';
@@ -62,6 +62,15 @@ export function hasUnsavedContent(draft: Draft, savedEntry: Entry | null): boole
 
 export function getDraftPreview({ title, body }: Draft): string {
   return createExcerpt(isBlank(title) ? body : title);
+}
+
+/** `selectedAt` is never before the existing check-in, even after the clock was set back. */
+export function createMoodSelection(
+  score: MoodScore | null,
+  moodLog: MoodLog | null,
+  now: Timestamp,
+): Draft['moodSelection'] {
+  return { score, selectedAt: moodLog && moodLog.updatedAt > now ? moodLog.updatedAt : now };
 }
 
 /** Returns the entry's mood. A check-in made after `selection` takes precedence over it. */

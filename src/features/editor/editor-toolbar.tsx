@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { useRuntime } from '@/application/runtime/runtime';
-import { type Draft, resolveMoodScore } from '@/domain/draft';
+import { createMoodSelection, type Draft, resolveMoodScore } from '@/domain/draft';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/domain/entry';
 import type { MoodScore } from '@/domain/mood-log';
 import { MOOD_OPTIONS } from '@/features/mood/mood-options';
@@ -25,7 +25,7 @@ export function EditorToolbar({ control }: { control: Control<Draft> }): ReactNo
 
   function selectMood(score: MoodScore | null): void {
     triggerLightHaptic();
-    moodField.onChange({ score, selectedAt: getCurrentTimestamp(clock) });
+    moodField.onChange(createMoodSelection(score, moodLog, getCurrentTimestamp(clock)));
   }
 
   return (
