@@ -90,7 +90,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
   UnplayableAudio: {
     title: 'This phone can’t play that file',
     message:
-      'It may be damaged, or not in an audio format that this phone knows. Your original is unchanged. An M4A, MP3 or WAV copy will work.',
+      'It may be damaged, or not in an audio format that this phone knows. Your original is unchanged. Try an M4A, MP3 or WAV copy.',
   },
   Unknown: { title: 'That didn’t work', message: 'Nothing has been lost. Please try again.' },
   UnlockFailed: {

@@ -33,6 +33,16 @@ it('keeps the files of a directory that is created twice', async () => {
   expect(await fileSystem.getFileSize(SOURCE_URI)).toBe(3);
 });
 
+it.each([
+  [2, 'ab'],
+  [36, 'abc'],
+])('reads a header of up to %i bytes and closes the file', async (byteCount, expectedText) => {
+  const header = await fileSystem.readFileHeader(SOURCE_URI, byteCount);
+
+  expect(Buffer.from(header).toString()).toBe(expectedText);
+  expect(disk.openHandleCount).toBe(0);
+});
+
 it('lists direct children with decoded names', async () => {
   await fileSystem.writeTextFile(joinUri(DOCUMENT_URI, '100% é #1.txt'), '');
   await fileSystem.createDirectory(`${DOCUMENT_URI}/parent/child`);

@@ -49,9 +49,11 @@ function LayerContent({ label, onClose, children }: ModalLayerProps): ReactNode 
 export function ModalLayer(props: ModalLayerProps): ReactNode {
   // This runs before the portal mounts its content, so an autoFocus input keeps its focus.
   useEffect(() => Keyboard.dismiss(), []);
+  // PortalHost renders its nodes without keys, so a layer would reuse the state of the one it replaces.
+  const layerKey = useId();
   return (
     <Portal>
-      <LayerContent {...props} />
+      <LayerContent key={layerKey} {...props} />
     </Portal>
   );
 }
