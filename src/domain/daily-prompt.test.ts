@@ -1,13 +1,14 @@
 import { selectDailyPrompt, selectNextPrompt } from './daily-prompt';
+import { DEFAULT_SETTINGS } from './settings';
 
 // Day 20,892 since the epoch, which is a multiple of 3.
 const DATE = '2027-03-15';
 
 function createState(answeredDates = {}, settings = {}) {
   return {
-    prompts: [{ id: 'a' }, { id: 'b' }, { id: 'c' }],
+    prompts: ['a', 'b', 'c'].map((id) => ({ id, theme: 'loss', assumptions: [] })),
     lastAnsweredDates: new Map(Object.entries(answeredDates)),
-    settings: { lastPromptDate: null, todayPromptId: null, ...settings },
+    settings: { ...DEFAULT_SETTINGS, ...settings },
   };
 }
 

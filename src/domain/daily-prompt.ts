@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate, getDayNumber } from './calendar-date';
 import { selectProgramPrompt, type StartedProgram } from './program-progress';
 import type { Prompt } from './prompt';
+import { filterPromptsByTags, omitHiddenPrompts, type PromptFilter } from './prompt-filter';
 import type { Settings } from './settings';
 
 const ANSWER_COOLDOWN_DAY_COUNT = 60;
@@ -10,13 +11,23 @@ export interface PromptSelectionState {
   prompts: readonly Prompt[];
   /** The date of the latest saved entry for each answered prompt id. */
   lastAnsweredDates: ReadonlyMap<string, CalendarDate>;
-  settings: Pick<Settings, 'lastPromptDate' | 'todayPromptId'>;
+  settings: Pick<Settings, 'lastPromptDate' | 'todayPromptId'> & PromptFilter;
   /** Empty when the plan locks programs. */
   startedPrograms: readonly StartedProgram[];
 }
 
 function rotatePrompts(prompts: readonly Prompt[], startIndex: number): Prompt[] {
   return [...prompts.slice(startIndex), ...prompts.slice(0, startIndex)];
+}
+
+/**
+ * Lists the selectable prompts from the date's index on. Tags apply before the index is computed:
+ * skipping a run of excluded prompts would select the same prompt on consecutive days.
+ */
+function listCandidates({ prompts, settings }: PromptSelectionState, date: CalendarDate): Prompt[] {
+  const allowedPrompts = filterPromptsByTags(prompts, settings.excludedPromptTags);
+  const startIndex = getDayNumber(date) % allowedPrompts.length;
+  return omitHiddenPrompts(rotatePrompts(allowedPrompts, startIndex), settings.hiddenPromptIds);
 }
 
 /** Returns the first candidate outside its cooldown, or else the least recently answered one. */
@@ -37,19 +48,21 @@ function findEligiblePrompt(
 
 /** Returns the prompt pinned to `date`, or else the first eligible one from the date's index. */
 export function selectDailyPrompt(state: PromptSelectionState, date: CalendarDate): Prompt {
-  const { prompts, settings } = state;
+  const { settings } = state;
   const pinnedPromptId = settings.lastPromptDate === date ? settings.todayPromptId : null;
-  const candidates = rotatePrompts(prompts, getDayNumber(date) % prompts.length);
+  const candidates = listCandidates(state, date);
   return (
     candidates.find((prompt) => prompt.id === pinnedPromptId) ??
     findEligiblePrompt(candidates, state, date)
   );
 }
 
-/** Returns the first eligible prompt after the one that `selectDailyPrompt` returns. */
+/** Returns the first eligible prompt after the daily prompt, or the daily prompt if it is the only one. */
 export function selectNextPrompt(state: PromptSelectionState, date: CalendarDate): Prompt {
-  const currentIndex = state.prompts.indexOf(selectDailyPrompt(state, date));
-  return findEligiblePrompt(rotatePrompts(state.prompts, currentIndex).slice(1), state, date);
+  const candidates = listCandidates(state, date);
+  const currentPrompt = selectDailyPrompt(state, date);
+  const otherPrompts = rotatePrompts(candidates, candidates.indexOf(currentPrompt)).slice(1);
+  return otherPrompts.length > 0 ? findEligiblePrompt(otherPrompts, state, date) : currentPrompt;
 }
 
 /** Returns the prompt that Today and the widget show on `date`. */

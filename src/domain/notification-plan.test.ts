@@ -1,10 +1,17 @@
 import { FakeClock } from '@test/fakes/clock.fake';
 
 import { planNotifications } from './notification-plan';
+import { DEFAULT_SETTINGS } from './settings';
 
 function planReminders(reminderTime, now, timeZoneName = 'UTC') {
   const clock = new FakeClock(now, timeZoneName);
-  return planNotifications({ reminderTime, nowEpochMs: clock.getEpochMs(), timeZone: clock });
+  return planNotifications({
+    ...DEFAULT_SETTINGS,
+    lovedOnes: [],
+    reminderTime,
+    nowEpochMs: clock.getEpochMs(),
+    timeZone: clock,
+  });
 }
 
 it('plans nothing while the reminder is off', () => {

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { anniversaryReminderSchema } from './anniversary';
 import { calendarDateSchema } from './calendar-date';
 import { timeOfDaySchema, timestampSchema } from './local-time';
+import { promptFilterSchema } from './prompt-filter';
+import { SUPPORT_REGIONS } from './support-region';
 
 /** A field without a default is required: a stored value that lacks it is treated as corrupt. */
 export const settingsSchema = z.object({
@@ -14,6 +17,15 @@ export const settingsSchema = z.object({
   lastBackupAt: timestampSchema.nullable().default(null),
   backupReminderShownOn: calendarDateSchema.nullable().default(null),
   backupReminderDismissedOn: calendarDateSchema.nullable().default(null),
+  ...promptFilterSchema.shape,
+  anniversaryReminders: z.array(anniversaryReminderSchema).default([]),
+  /** An anniversary on or before this date has no card and no notification. */
+  anniversariesDismissedThrough: calendarDateSchema.nullable().default(null),
+  pastMemoryEnabled: z.boolean().default(false),
+  /** On this date Today shows neither a past memory nor the backup reminder. */
+  todayCardDismissedOn: calendarDateSchema.nullable().default(null),
+  /** `null` follows the phone's region. */
+  supportRegion: z.enum(SUPPORT_REGIONS).nullable().default(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

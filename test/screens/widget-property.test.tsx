@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DAILY_PROMPTS } from '@/content/daily-prompts';
 import { addDays } from '@/domain/calendar-date';
 import { PROGRAM_IDS } from '@/domain/program';
+import { PROMPT_TAGS } from '@/domain/prompt';
 import { findWidgetText } from '@/domain/widget-prompts';
 import { getCurrentDate } from '@/infrastructure/platform/clock';
 import { createEntry, createProgramProgress } from '@test/helpers/records';
@@ -40,6 +41,8 @@ const historyArbitrary = fc.record({
   settings: fc.record({
     lastPromptDate: createPastDateArbitrary(1),
     todayPromptId: fc.constantFrom(...promptIds),
+    hiddenPromptIds: fc.subarray(promptIds),
+    excludedPromptTags: fc.oneof(fc.constant([]), fc.subarray([...PROMPT_TAGS])),
   }),
 });
 

@@ -1,3 +1,4 @@
+import { deleteAnniversaryReminder } from '@/application/anniversary/anniversary-operations';
 import { purgeDeletedContent } from '@/application/memories/purge-deleted-content';
 import type { Runtime } from '@/application/runtime/runtime';
 import { discardUnsavedTakes, listUnsavedTakes } from '@/application/voice/unsaved-takes';
@@ -53,5 +54,6 @@ export async function removeLovedOne(runtime: Runtime, id: string): Promise<void
     purgeDeletedContent(runtime, mediaPaths),
     deleteMemoryDrafts(runtime.keyValueStore, id),
     discardUnsavedTakes(runtime, id),
+    deleteAnniversaryReminder(runtime, id),
   ]);
 }

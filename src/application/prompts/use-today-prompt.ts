@@ -16,7 +16,11 @@ export interface TodayPrompt {
   /** The program that `prompt` belongs to, if any. */
   currentProgram: StartedProgram | undefined;
   isAnswered: boolean;
+  /** False when the prompt filter leaves only one daily prompt. */
+  hasNextPrompt: boolean;
   pinNextPrompt: () => void;
+  /** Hides the daily prompt and pins the next one. */
+  hidePrompt: () => void;
 }
 
 /** Pins `promptId` to the current date, so that answering it does not replace it. */
@@ -48,14 +52,18 @@ export function useTodayPrompt(): TodayPrompt | undefined {
   const answeredDate = currentProgram
     ? currentProgram.progress.lastAnsweredOn
     : state.lastAnsweredDates.get(prompt.id);
+  const nextPrompt = selectNextPrompt(state, currentDate);
+  const nextPromptPin = { lastPromptDate: currentDate, todayPromptId: nextPrompt.id };
   return {
     prompt,
     currentProgram,
     isAnswered: answeredDate === currentDate,
-    pinNextPrompt: () =>
-      settingsUpdate.mutate({
-        lastPromptDate: currentDate,
-        todayPromptId: selectNextPrompt(state, currentDate).id,
-      }),
+    hasNextPrompt: nextPrompt !== prompt,
+    pinNextPrompt: () => settingsUpdate.mutate(nextPromptPin),
+    hidePrompt: () =>
+      settingsUpdate.mutate(({ hiddenPromptIds }) => ({
+        ...nextPromptPin,
+        hiddenPromptIds: [...hiddenPromptIds, prompt.id],
+      })),
   };
 }

@@ -2,15 +2,18 @@ import type { Runtime } from '@/application/runtime/runtime';
 import { getSettings, updateSettings } from '@/application/settings/settings';
 import type { TimeOfDay } from '@/domain/local-time';
 import { planNotifications } from '@/domain/notification-plan';
+import { listLovedOnes } from '@/infrastructure/database/loved-one-repository';
 
 const DEFAULT_REMINDER_TIME: TimeOfDay = '20:00';
 
-/** Makes the pending notifications match the settings, the time and the time zone. */
-export function syncNotifications(runtime: Runtime): Promise<void> {
-  const { clock, reminderScheduler } = runtime;
-  return reminderScheduler.replaceNotifications(
+/** Makes the pending notifications match the settings, the loved ones, the time and the time zone. */
+export async function syncNotifications(runtime: Runtime): Promise<void> {
+  const { clock, database, reminderScheduler } = runtime;
+  const lovedOnes = await listLovedOnes(database);
+  await reminderScheduler.replaceNotifications(
     planNotifications({
-      reminderTime: getSettings(runtime).reminderTime,
+      ...getSettings(runtime),
+      lovedOnes,
       nowEpochMs: clock.getEpochMs(),
       timeZone: clock,
     }),

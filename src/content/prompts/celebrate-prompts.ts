@@ -180,7 +180,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   {
     id: 'celebrate-036',
     text: 'Describe their hands and what they were usually busy with.',
-    assumptions: ['sharedYears', 'person'],
+    assumptions: ['closeRelationship', 'sharedYears', 'person'],
   },
   {
     id: 'celebrate-037',
@@ -229,7 +229,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'celebrate-046',
-    text: 'Pick a pocket-sized keepsake to remember them by, real or imagined. What is it?',
+    text: 'Name a pocket-sized object, real or imagined, that is part of their story.',
     assumptions: [],
   },
   {
@@ -395,7 +395,7 @@ export const CELEBRATE_PROMPTS: readonly PromptDefinition[] = [
   {
     id: 'celebrate-079',
     text: 'How did they begin a phone call, or end one?',
-    assumptions: ['sharedYears', 'person'],
+    assumptions: ['closeRelationship', 'sharedYears', 'person'],
   },
   {
     id: 'celebrate-080',

@@ -184,7 +184,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-037',
-    text: 'How does it feel when somebody else brings them up?',
+    text: 'Do other people bring them up? How does that feel, either way?',
     assumptions: [],
   },
   {
@@ -239,7 +239,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-048',
-    text: 'What happens in you when the house goes quiet?',
+    text: 'How do you feel when the house goes quiet?',
     assumptions: [],
   },
   {
@@ -344,7 +344,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-069',
-    text: 'Let your sadness speak for three lines without being cheered up.',
+    text: 'Let whatever you feel speak for three lines without being cheered up.',
     assumptions: [],
   },
   {
@@ -354,7 +354,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-071',
-    text: 'What did you learn about crying as a child, and does it still hold?',
+    text: 'Do you have unspoken rules about crying? Which could you drop?',
     assumptions: [],
   },
   {
@@ -389,7 +389,7 @@ export const EMOTIONS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'emotions-078',
-    text: 'What’s the earliest sign that a hard day is on its way?',
+    text: 'How can you tell when a day is going to be hard?',
     assumptions: [],
   },
   {

@@ -134,7 +134,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-027',
-    text: 'Where could you go for ten minutes of fresh air, and what would you pass?',
+    text: 'Where could you sit for ten minutes of fresh air?',
     assumptions: [],
   },
   {
@@ -179,7 +179,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-036',
-    text: 'Name one thing in your home that you’re always a little glad to see.',
+    text: 'Name a mug, lamp or blanket that you’re especially fond of.',
     assumptions: [],
   },
   {
@@ -219,7 +219,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-044',
-    text: 'Where do you go when you want nobody to need anything from you?',
+    text: 'Where can you have a few minutes without explaining yourself?',
     assumptions: [],
   },
   {
@@ -239,7 +239,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-048',
-    text: 'Which of your own quirks has come through all this intact?',
+    text: 'Which of your own quirks is the same as ever?',
     assumptions: [],
   },
   {
@@ -329,7 +329,7 @@ export const HEALING_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'healing-066',
-    text: 'Picture a place where you once felt safe. What’s the first thing you see?',
+    text: 'Picture a place that feels safe, real or imagined. What’s the first thing you see?',
     assumptions: [],
   },
   {

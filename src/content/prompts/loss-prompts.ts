@@ -264,7 +264,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   },
   {
     id: 'loss-053',
-    text: 'What do you have that shows they were here, even if it’s very little?',
+    text: 'What shows that they were here, even if only you would recognize it?',
     assumptions: [],
   },
   {
@@ -410,7 +410,7 @@ export const LOSS_PROMPTS: readonly PromptDefinition[] = [
   {
     id: 'loss-082',
     text: 'Who in your life will never get to meet them?',
-    assumptions: [],
+    assumptions: ['sharedYears'],
   },
   {
     id: 'loss-083',

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ERROR_MESSAGES, type ErrorMessage } from '@/application/errors/error-messages';
+import { SupportLink } from '@/features/support/support-link';
+import { SupportPage } from '@/features/support/support-page';
 import type { AuthenticationResult } from '@/infrastructure/platform/authenticator';
 import { Button } from '@/shared/components/button';
 import { FocusedTitle } from '@/shared/components/focused-title';
 import { Notice } from '@/shared/components/notice';
 import { Screen } from '@/shared/components/screen';
 import { Text } from '@/shared/components/text';
+import { useBackHandler } from '@/shared/hooks/use-back-handler';
 import { Sprig } from '@/shared/illustrations/sprig';
 import { SPACING } from '@/shared/theme/metrics';
 
@@ -37,27 +40,47 @@ function UnlockButton({ lastResult, startPrompt }: UnlockPrompt): ReactNode {
   return <Button label={lastResult ? 'Try again' : 'Unlock'} icon="unlock" onPress={startPrompt} />;
 }
 
-export function LockScreen(): ReactNode {
+function UnlockPage({ onOpenSupport }: { onOpenSupport: () => void }): ReactNode {
   const { height } = useWindowDimensions();
   const { lastResult, startPrompt } = useUnlockPrompt();
   const { title, message } = lastResult === 'no-passcode' ? NO_PASSCODE_TEXT : LOCKED_TEXT;
   const notice = lastResult && NOTICES[lastResult];
+  const footer = (
+    <>
+      <UnlockButton lastResult={lastResult} startPrompt={startPrompt} />
+      <SupportLink onPress={onOpenSupport} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <View style={styles.content}>
+        <Sprig height={height * SPRIG_HEIGHT_RATIO} hasBlossoms />
+        <View style={styles.texts}>
+          <FocusedTitle key={title} variant="display" align="center">
+            {title}
+          </FocusedTitle>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        </View>
+      </View>
+      {notice && <Notice {...notice} />}
+    </Screen>
+  );
+}
+
+/** Support replaces `UnlockPage`, so no automatic prompt interrupts it after a long call. */
+export function LockScreen(): ReactNode {
+  const [isSupportOpen, setIsSupportOpen] = useState(false);
+  const closeSupport = (): void => setIsSupportOpen(false);
+  useBackHandler(closeSupport, isSupportOpen);
   return (
     <View role="dialog" aria-modal aria-label="Lock screen" style={styles.dialog}>
-      <Screen footer={<UnlockButton lastResult={lastResult} startPrompt={startPrompt} />}>
-        <View style={styles.content}>
-          <Sprig height={height * SPRIG_HEIGHT_RATIO} hasBlossoms />
-          <View style={styles.texts}>
-            <FocusedTitle key={title} variant="display" align="center">
-              {title}
-            </FocusedTitle>
-            <Text color="textSecondary" align="center">
-              {message}
-            </Text>
-          </View>
-        </View>
-        {notice && <Notice {...notice} />}
-      </Screen>
+      {isSupportOpen ? (
+        <SupportPage onClose={closeSupport} />
+      ) : (
+        <UnlockPage onOpenSupport={() => setIsSupportOpen(true)} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,8 @@ import { useOperation } from '@/application/runtime/use-operation';
 import { EMOTIONS, SUGGESTED_EMOTION_COUNT } from '@/content/emotions';
 import type { CalendarDate } from '@/domain/calendar-date';
 import type { MoodLog, MoodScore } from '@/domain/mood-log';
+import { openSupport } from '@/features/support/open-support';
+import { SupportLink } from '@/features/support/support-link';
 import { Card } from '@/shared/components/card';
 import { Chip } from '@/shared/components/chip';
 import { Text } from '@/shared/components/text';
@@ -52,6 +54,7 @@ export function MoodCheckIn({ date, title }: { date: CalendarDate; title: string
           {moodLog.note}
         </Text>
       )}
+      {moodLog?.score === 1 && <SupportLink onPress={openSupport} />}
       {sheetMoodLog && (
         <MoodDetailsSheet initialMoodLog={sheetMoodLog} onClose={() => setSheetMoodLog(null)} />
       )}

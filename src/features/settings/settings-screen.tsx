@@ -13,6 +13,7 @@ import { Section } from '@/shared/components/section';
 
 import { AboutSection } from './about-section';
 import { AppearanceSection } from './appearance-section';
+import { TodaySection } from './today-section';
 
 export function SettingsScreen(): ReactNode {
   return (
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         <LockRows />
         <ReminderRows />
       </RowGroup>
+      <TodaySection />
       <AppearanceSection />
       <WidgetSection />
       <SubscriptionSection />

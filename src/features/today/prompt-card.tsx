@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TodayPrompt } from '@/application/prompts/use-today-prompt';
 import { PROMPT_THEME_LABELS } from '@/content/labels';
 import { openEditor } from '@/features/editor/open-editor';
 import { openProgram } from '@/features/programs/open-program';
+import { openPromptFilter } from '@/features/prompt-filter/open-prompt-filter';
+import { PromptMenuButton } from '@/features/prompt-filter/prompt-menu-button';
 import { Button } from '@/shared/components/button';
 import { HeroCard } from '@/shared/components/hero-card';
 import { Text } from '@/shared/components/text';
@@ -15,16 +17,21 @@ export function PromptCard({
   prompt,
   currentProgram,
   isAnswered,
+  hasNextPrompt,
   pinNextPrompt,
+  hidePrompt,
 }: TodayPrompt): ReactNode {
   return (
     <HeroCard>
-      <Text variant="eyebrow" color="onHeroMuted">
-        {currentProgram
-          ? `Day ${prompt.programDay} of ${currentProgram.program.lengthDays}`
-          : PROMPT_THEME_LABELS[prompt.theme]}
-        {isAnswered && ' · Written'}
-      </Text>
+      <View style={styles.header}>
+        <Text variant="eyebrow" color="onHeroMuted" style={styles.eyebrow}>
+          {currentProgram
+            ? `Day ${prompt.programDay} of ${currentProgram.program.lengthDays}`
+            : PROMPT_THEME_LABELS[prompt.theme]}
+          {isAnswered && ' · Written'}
+        </Text>
+        {!currentProgram && <PromptMenuButton prompt={prompt} onHide={hidePrompt} />}
+      </View>
       <Text aria-live="polite" variant="title" color="onHero" style={styles.prompt}>
         {prompt.text}
       </Text>
@@ -42,7 +49,11 @@ export function PromptCard({
             onPress={() => openProgram(currentProgram.program.id)}
           />
         ) : (
-          <Button label="Another prompt" tone="heroOutline" onPress={pinNextPrompt} />
+          <Button
+            label={hasNextPrompt ? 'Another prompt' : 'More prompts'}
+            tone="heroOutline"
+            onPress={hasNextPrompt ? pinNextPrompt : openPromptFilter}
+          />
         )}
       </WrappingRow>
       {currentProgram?.progress.status === 'finished' && (
@@ -54,4 +65,8 @@ export function PromptCard({
   );
 }
 
-const styles = StyleSheet.create({ prompt: { marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  eyebrow: { flex: 1 },
+  prompt: { marginBottom: SPACING.xs },
+});

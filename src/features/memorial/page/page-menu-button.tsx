@@ -6,6 +6,7 @@ import { readPageContents, removeLovedOne } from '@/application/loved-ones/remov
 import { useRuntime } from '@/application/runtime/runtime';
 import { useOperation } from '@/application/runtime/use-operation';
 import type { LovedOne } from '@/domain/loved-one';
+import { openAnniversaries } from '@/features/anniversary/open-anniversaries';
 import { openLovedOneForm } from '@/features/memorial/memorial-routes';
 import { formatRemovalMessage } from '@/features/memorial/memorial-text';
 import { ActionSheet, type SheetAction } from '@/shared/components/action-sheet';
@@ -56,6 +57,7 @@ export function PageMenuButton({ lovedOne, onPickCover }: PageMenuButtonProps): 
   const hasCover = coverPhotoPath !== null;
   const actions: (SheetAction | false)[] = [
     { icon: 'edit', label: 'Edit name and dates', onPress: () => openLovedOneForm(id) },
+    { icon: 'calendar', label: 'Hard dates', onPress: () => openAnniversaries(id) },
     {
       icon: 'photo',
       label: hasCover ? 'Change cover photo' : 'Choose a cover photo',

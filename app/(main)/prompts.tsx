@@ -1,0 +1,1 @@
+export { PromptFilterScreen as default } from '@/features/prompt-filter/prompt-filter-screen';

@@ -1,0 +1,1 @@
+export { CrisisSupportScreen as default } from '@/features/support/crisis-support-screen';

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openPromptFilter(): void {
+  router.navigate('/prompts');
+}
