@@ -50,7 +50,10 @@ async function finalizeRestore(
   await truncateWriteAheadLog(runtime.database);
   // Otherwise the phone can hold older content that this backup lacks.
   if (isLocalJournalEmpty) await updateSettings(runtime, { lastBackupAt: manifest.createdAt });
-  if (plan.preferences.reminderTime) await runtime.reminderScheduler.requestPermission();
+  const { reminderTime, anniversaryReminders } = plan.preferences;
+  if (reminderTime || anniversaryReminders?.some((reminder) => reminder.notificationEnabled)) {
+    await runtime.reminderScheduler.requestPermission();
+  }
   await syncNotifications(runtime);
 }
 

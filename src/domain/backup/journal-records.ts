@@ -15,6 +15,11 @@ import { voiceTakeSchema } from '@/domain/voice-take';
 export const preferencesSchema = settingsSchema.pick({
   appearance: true,
   reminderTime: true,
+  hiddenPromptIds: true,
+  excludedPromptTags: true,
+  anniversaryReminders: true,
+  pastMemoryEnabled: true,
+  supportRegion: true,
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -57,7 +57,12 @@ export function BackupReminderCard(): ReactNode {
           tone="muted"
           isCompact
           style={styles.action}
-          onPress={() => saveSettings({ backupReminderDismissedOn: currentDate })}
+          onPress={() =>
+            saveSettings({
+              backupReminderDismissedOn: currentDate,
+              todayCardDismissedOn: currentDate,
+            })
+          }
         />
       </View>
     </Card>
