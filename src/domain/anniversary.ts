@@ -69,18 +69,11 @@ export function getUpcomingRange(currentDate: CalendarDate): DateRange {
   return { startDate: currentDate, endDate: addDays(currentDate, DAYS_PER_WEEK) };
 }
 
-export function isDateDismissed(
-  date: CalendarDate,
-  dismissedThrough: CalendarDate | null,
-): boolean {
-  return dismissedThrough !== null && date <= dismissedThrough;
-}
-
-/** Returns every anniversary on the first date after `dismissedThrough`. The input is in date order. */
+/** Returns every anniversary on the first date that is not dismissed. The input is in date order. */
 export function selectNextAnniversaries(
   anniversaries: readonly Anniversary[],
-  dismissedThrough: CalendarDate | null,
+  dismissedDates: readonly CalendarDate[],
 ): Anniversary[] {
-  const next = anniversaries.find(({ date }) => !isDateDismissed(date, dismissedThrough));
-  return anniversaries.filter(({ date }) => date === next?.date);
+  const nextDate = anniversaries.find(({ date }) => !dismissedDates.includes(date))?.date;
+  return anniversaries.filter(({ date }) => date === nextDate);
 }

@@ -1,4 +1,4 @@
-import { type AnniversaryReminder, isDateDismissed, listAnniversaries } from './anniversary';
+import { type AnniversaryReminder, listAnniversaries } from './anniversary';
 import { addDays, type CalendarDate } from './calendar-date';
 import {
   convertToEpochMs,
@@ -38,7 +38,7 @@ interface NotificationPlanInput {
   reminderTime: TimeOfDay | null;
   lovedOnes: readonly LovedOne[];
   anniversaryReminders: readonly AnniversaryReminder[];
-  anniversariesDismissedThrough: CalendarDate | null;
+  dismissedAnniversaryDates: readonly CalendarDate[];
   nowEpochMs: number;
   timeZone: TimeZone;
 }
@@ -66,7 +66,7 @@ function listAnniversaryNotifications(input: NotificationPlanInput): DatedNotifi
   const reminders = input.anniversaryReminders.filter((reminder) => reminder.notificationEnabled);
   const dates = listAnniversaries(input.lovedOnes, reminders, { startDate, endDate })
     .map(({ date }) => date)
-    .filter((date) => !isDateDismissed(date, input.anniversariesDismissedThrough));
+    .filter((date) => !input.dismissedAnniversaryDates.includes(date));
   return [...new Set(dates)].map((date) => ({
     kind: 'anniversary',
     date: addDays(date, -ANNIVERSARY_LEAD_DAY_COUNT),

@@ -19,8 +19,8 @@ export const settingsSchema = z.object({
   backupReminderDismissedOn: calendarDateSchema.nullable().default(null),
   ...promptFilterSchema.shape,
   anniversaryReminders: z.array(anniversaryReminderSchema).default([]),
-  /** An anniversary on or before this date has no card and no notification. */
-  anniversariesDismissedThrough: calendarDateSchema.nullable().default(null),
+  /** An anniversary on one of these dates has no card and no notification. */
+  dismissedAnniversaryDates: z.array(calendarDateSchema).default([]),
   pastMemoryEnabled: z.boolean().default(false),
   /** On this date Today shows neither a past memory nor the backup reminder. */
   todayCardDismissedOn: calendarDateSchema.nullable().default(null),

@@ -25,12 +25,12 @@ export async function saveAnniversaryReminder(
   return true;
 }
 
-/** Removes the card and any pending notification for the anniversaries up to `date`. */
+/** Removes the card and any pending notification for the anniversaries on `date`. */
 export async function dismissAnniversaries(runtime: Runtime, date: CalendarDate): Promise<void> {
-  await updateSettings(runtime, {
-    anniversariesDismissedThrough: date,
+  await updateSettings(runtime, ({ dismissedAnniversaryDates }) => ({
+    dismissedAnniversaryDates: [...dismissedAnniversaryDates, date],
     todayCardDismissedOn: getCurrentDate(runtime.clock),
-  });
+  }));
   await syncNotifications(runtime);
 }
 

@@ -19,6 +19,6 @@ export function useAnniversaries(range: DateRange): Anniversary[] | undefined {
 /** Returns the anniversaries for Today's card, which all have the same date. */
 export function useNextAnniversaries(): Anniversary[] | undefined {
   const anniversaries = useAnniversaries(getUpcomingRange(useCurrentDate()));
-  const { anniversariesDismissedThrough } = useSettings();
-  return anniversaries && selectNextAnniversaries(anniversaries, anniversariesDismissedThrough);
+  const { dismissedAnniversaryDates } = useSettings();
+  return anniversaries && selectNextAnniversaries(anniversaries, dismissedAnniversaryDates);
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { dismissAnniversaries } from '@/application/anniversary/anniversary-operations';
 import { useCurrentDate } from '@/application/date/use-current-date';
@@ -10,10 +9,10 @@ import { openEditor } from '@/features/editor/open-editor';
 import type { SheetAction } from '@/shared/components/action-sheet';
 import { Button } from '@/shared/components/button';
 import { Card } from '@/shared/components/card';
+import { CardHeader } from '@/shared/components/card-header';
 import { MenuButton } from '@/shared/components/menu-button';
 import { Monogram } from '@/shared/components/monogram';
 import { Text } from '@/shared/components/text';
-import { SPACING } from '@/shared/theme/metrics';
 
 import { formatAnniversaryTitle, formatUpcomingDate } from './anniversary-text';
 import { openAnniversaries } from './open-anniversaries';
@@ -42,18 +41,13 @@ export function AnniversaryCard({
   ];
   return (
     <Card>
-      <View style={styles.header}>
-        <Monogram id={lovedOne.id} name={lovedOne.name} size={44} />
-        <View style={styles.titles}>
-          <Text variant="mono" color="highlightText">
-            {formatUpcomingDate(date, currentDate)}
-          </Text>
-          <Text role="heading" variant="subheading">
-            {anniversaries.map(formatAnniversaryTitle).join('\n')}
-          </Text>
-        </View>
+      <CardHeader
+        badge={<Monogram id={lovedOne.id} name={lovedOne.name} size={44} />}
+        eyebrow={formatUpcomingDate(date, currentDate)}
+        title={anniversaries.map(formatAnniversaryTitle).join('\n')}
+      >
         <MenuButton label="Hard date options" title="Hard dates" actions={actions} />
-      </View>
+      </CardHeader>
       <Text variant="quote" color="textSecondary">
         {prompt.text}
       </Text>
@@ -66,8 +60,3 @@ export function AnniversaryCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.md },
-  titles: { flex: 1, gap: SPACING.xs },
-});

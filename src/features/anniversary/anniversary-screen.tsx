@@ -39,8 +39,8 @@ export function AnniversaryScreen(): ReactNode {
   return (
     <Screen header={header}>
       <Text color="textSecondary">
-        In the week before a birthday or anniversary, Today shows one quiet card. Journey marks the
-        day.
+        In the week before a birthday or anniversary, Today shows one quiet card with a prompt.
+        Journey marks the day on your chart.
       </Text>
       {lovedOnes.map((lovedOne) => (
         <RowGroup key={lovedOne.id}>

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
+import { useAnniversaries } from '@/application/anniversary/use-anniversaries';
 import { type CalendarDate, isDateInRange } from '@/domain/calendar-date';
 import type { MoodSeries, SeriesPoint } from '@/domain/mood-series';
 import { formatCount } from '@/domain/text';
 import { Card } from '@/shared/components/card';
 
+import { AnniversaryLegend, AnniversaryMarkers } from './anniversary-markers';
 import { CardHeading } from './card-heading';
 import { MoodChart } from './mood-chart';
 import { PointDetails } from './point-details';
@@ -19,6 +21,7 @@ interface MoodCardProps {
 export function MoodCard({ series, checkInCount }: MoodCardProps): ReactNode {
   // A date, unlike an index, still identifies the point after the range or the data changes.
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
+  const anniversaries = useAnniversaries(series.range) ?? [];
   const points = series.runs.flat();
   const selectedPoint = points.find(
     (point) => selectedDate !== null && isDateInRange(selectedDate, point),
@@ -34,8 +37,18 @@ export function MoodCard({ series, checkInCount }: MoodCardProps): ReactNode {
       <CardHeading title="How the days felt" detail={formatCount(checkInCount, 'check-in')} />
       <MoodChart
         series={series}
-        renderOverlay={(plotWidth) => <PointSelector {...selection} plotWidth={plotWidth} />}
+        renderOverlay={(plotWidth) => (
+          <>
+            <AnniversaryMarkers
+              anniversaries={anniversaries}
+              range={series.range}
+              plotWidth={plotWidth}
+            />
+            <PointSelector {...selection} plotWidth={plotWidth} />
+          </>
+        )}
       />
+      <AnniversaryLegend anniversaries={anniversaries} />
       <PointStepper {...selection} interval={series.interval} />
       {selectedPoint && <PointDetails point={selectedPoint} interval={series.interval} />}
     </Card>

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import type { PastMemory } from '@/application/past-memory/find-past-memory';
@@ -9,10 +8,9 @@ import type { MemoryKind } from '@/domain/memory-item';
 import type { SheetAction } from '@/shared/components/action-sheet';
 import { Button } from '@/shared/components/button';
 import { Card } from '@/shared/components/card';
+import { CardHeader } from '@/shared/components/card-header';
 import { IconBadge } from '@/shared/components/icon-badge';
 import { MenuButton } from '@/shared/components/menu-button';
-import { Text } from '@/shared/components/text';
-import { SPACING } from '@/shared/theme/metrics';
 
 import { EntryPreview } from './entry-preview';
 import { MemoryItemPreview } from './memory-item-preview';
@@ -50,18 +48,13 @@ export function PastMemoryCard({ pastMemory }: { pastMemory: PastMemory }): Reac
   ];
   return (
     <Card>
-      <View style={styles.header}>
-        <IconBadge icon="history" size={44} />
-        <View style={styles.titles}>
-          <Text variant="mono" color="textMuted">
-            Looking back
-          </Text>
-          <Text role="heading" variant="subheading">
-            {isEntry ? 'A page from your journal' : MEMORY_TITLES[pastMemory.kind]}
-          </Text>
-        </View>
+      <CardHeader
+        badge={<IconBadge icon="history" size={44} />}
+        eyebrow="Looking back"
+        title={isEntry ? 'A page from your journal' : MEMORY_TITLES[pastMemory.kind]}
+      >
         <MenuButton label="Looking back options" title="Looking back" actions={actions} />
-      </View>
+      </CardHeader>
       {openedKey === selectionKey ? (
         preview
       ) : (
@@ -75,8 +68,3 @@ export function PastMemoryCard({ pastMemory }: { pastMemory: PastMemory }): Reac
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.md },
-  titles: { flex: 1, gap: SPACING.xs },
-});

@@ -57,7 +57,7 @@ export function CrisisLineCard({ crisisLine, regionLabel }: CrisisLineCardProps)
       </WrappingRow>
       {failureNotice && <Notice {...failureNotice} />}
       <Text color="onHeroMuted">
-        Someone will listen, day or night. You don’t need to be in danger, or to know what to say.
+        Someone will listen, day or night. You don’t have to be in danger to call.
       </Text>
     </HeroCard>
   );

@@ -17,8 +17,10 @@ export function UnlistedRegionCard(): ReactNode {
         If you’re in danger, call your local emergency number
       </Text>
       <Text color="onHeroMuted">
-        On many mobile networks, 112 reaches it. Rosemary has no crisis line for your region, but{' '}
-        {HELPLINE_DIRECTORY_HOST} lists them by country.
+        On many mobile networks, 112 reaches it. You can also go to the nearest hospital.
+      </Text>
+      <Text color="onHeroMuted">
+        Rosemary has no crisis line for your region, but {HELPLINE_DIRECTORY_HOST} may list one.
       </Text>
       <ContactButton
         label="Find a helpline online"
@@ -27,9 +29,6 @@ export function UnlistedRegionCard(): ReactNode {
         onPress={() => openLink(HELPLINE_DIRECTORY_LINK)}
       />
       {failureNotice && <Notice {...failureNotice} />}
-      <Text color="onHeroMuted">
-        You can also go to the nearest hospital, or ask someone you trust to stay with you.
-      </Text>
     </HeroCard>
   );
 }
