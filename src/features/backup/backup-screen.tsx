@@ -56,7 +56,7 @@ export function BackupScreen(): ReactNode {
       <Screen header={header}>
         <EmptyState
           title="Nothing to back up yet"
-          message="Once you’ve written something, you can keep it safe from here. Coming from another phone?"
+          message="Once you’ve written something, you can keep a safe copy from here."
         >
           <Button label="Restore from a backup" icon="history" onPress={openRestore} />
         </EmptyState>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { ScreenWakeLock } from '@/features/voice/screen-wake-lock';
 import { Button } from '@/shared/components/button';
@@ -14,6 +15,11 @@ interface ProgressDialogProps {
   progress: OperationProgress;
 }
 
+function OperationProgressBar({ title, progress }: Omit<ProgressDialogProps, 'icon'>): ReactNode {
+  const percent = useStore(progress.percentStore);
+  return <ProgressBar label={title} fraction={percent / 100} />;
+}
+
 export function ProgressDialog({ icon, title, progress }: ProgressDialogProps): ReactNode {
   if (!progress.isPending) return null;
   return (
@@ -26,7 +32,7 @@ export function ProgressDialog({ icon, title, progress }: ProgressDialogProps): 
         // A stray tap on the backdrop must not cancel minutes of work.
         onClose={() => undefined}
       >
-        <ProgressBar label={title} fraction={progress.percent / 100} />
+        <OperationProgressBar title={title} progress={progress} />
         <Button
           label="Cancel"
           tone="plain"

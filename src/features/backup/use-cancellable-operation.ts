@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { Runtime } from '@/application/runtime/runtime';
 import { useOperation } from '@/application/runtime/use-operation';
@@ -8,8 +9,8 @@ import type { TaskOptions } from '@/shared/async/task-options';
 export interface OperationProgress {
   isPending: boolean;
   isCancelling: boolean;
-  /** Whole percents, so that a thousand progress events cause at most a hundred renders. */
-  percent: number;
+  /** Holds whole percents outside React state, so that progress renders only the bar. */
+  percentStore: StoreApi<number>;
   cancelOperation: () => void;
 }
 
@@ -25,13 +26,13 @@ export function useCancellableOperation<Input, Result>(
   { onSuccess, onError, onCancel }: OperationCallbacks<Result>,
 ): OperationProgress & { startOperation: (input: Input) => void } {
   const controllerRef = useRef<AbortController>(null);
-  const [percent, setPercent] = useState(0);
+  const [percentStore] = useState(() => createStore<number>(() => 0));
   const [isCancelling, setIsCancelling] = useState(false);
   const { mutate, isPending } = useOperation(
     (runtime, input: Input) =>
       operation(runtime, input, {
         signal: controllerRef.current?.signal,
-        onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+        onProgress: (fraction) => percentStore.setState(Math.floor(fraction * 100)),
       }).finally(() => (controllerRef.current = null)),
     {
       onSuccess: (result) => onSuccess(result),
@@ -44,12 +45,12 @@ export function useCancellableOperation<Input, Result>(
   return {
     isPending,
     isCancelling,
-    percent,
+    percentStore,
     startOperation(input) {
       // A second tap can arrive before isPending renders.
       if (controllerRef.current) return;
       controllerRef.current = new AbortController();
-      setPercent(0);
+      percentStore.setState(0);
       setIsCancelling(false);
       mutate(input);
     },
