@@ -131,6 +131,8 @@ export const journalArbitrary = fc
       settings: fc.record({
         appearance: fc.constantFrom('system', 'light', 'dark'),
         reminderTime: createOptional(['07:15']),
+        hiddenPromptIds: fc.subarray(['loss-001', 'loss-002']),
+        pastMemoryEnabled: fc.boolean(),
       }),
       mediaBytes: fc.uint8Array({ maxLength: 2_000, size: 'max' }),
     });

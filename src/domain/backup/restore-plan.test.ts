@@ -113,6 +113,18 @@ describe('planRestore', () => {
 
     expect(plan.preferences).toEqual({ reminderTime: '21:30' });
   });
+
+  it.each([
+    ['hiddenPromptIds', 'loss-001', 'loss-002'],
+    ['anniversaryReminders', { lovedOneId: 'first' }, { lovedOneId: 'second' }],
+  ])('adds the missing elements of %s', (key, localElement, missingElement) => {
+    const plan = createPlan(
+      { preferences: { ...DEFAULT_SETTINGS, [key]: [localElement] } },
+      { preferences: { ...DEFAULT_SETTINGS, [key]: [missingElement, localElement] } },
+    );
+
+    expect(plan.preferences).toEqual({ [key]: [localElement, missingElement] });
+  });
 });
 
 describe('assertRecordIntegrity', () => {

@@ -72,14 +72,25 @@ function planProgramProgress(local: JournalContent, backup: JournalContent): Pro
   );
 }
 
-/** A preference counts as missing while the phone has its default value. */
-function planPreferences(local: Preferences, backup: Preferences): Partial<Preferences> {
-  const isDefault = (preferences: Preferences, key: keyof Preferences): boolean =>
-    JSON.stringify(preferences[key]) === JSON.stringify(DEFAULT_SETTINGS[key]);
-  const missingKeys = preferencesSchema
+function selectChangedPreferences(values: Preferences, base: Preferences): Partial<Preferences> {
+  const changedKeys = preferencesSchema
     .keyof()
-    .options.filter((key) => isDefault(local, key) && !isDefault(backup, key));
-  return Object.fromEntries(missingKeys.map((key) => [key, backup[key]]));
+    .options.filter((key) => JSON.stringify(values[key]) !== JSON.stringify(base[key]));
+  return Object.fromEntries(changedKeys.map((key) => [key, values[key]]));
+}
+
+/** A preference counts as missing while the phone has its default. Two lists merge by element. */
+function planPreferences(local: Preferences, backup: Preferences): Partial<Preferences> {
+  const merged: Preferences = {
+    ...backup,
+    ...selectChangedPreferences(local, DEFAULT_SETTINGS),
+    hiddenPromptIds: [...new Set([...local.hiddenPromptIds, ...backup.hiddenPromptIds])],
+    anniversaryReminders: [
+      ...local.anniversaryReminders,
+      ...selectMissing(backup.anniversaryReminders, local.anniversaryReminders, 'lovedOneId'),
+    ],
+  };
+  return selectChangedPreferences(merged, local);
 }
 
 export function planRestore(
