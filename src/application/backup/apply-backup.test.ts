@@ -43,30 +43,34 @@ beforeAll(async () => {
 /** Numbers each storage call of a restore, and rejects those that `shouldFail` selects. */
 async function restoreWithFailures(shouldFail) {
   const runtime = await createJournalRuntime(localJournal);
-  let stepCount = 0;
+  const firstArguments = [];
   let isRestoring = true;
   for (const [serviceName, methodNames] of Object.entries(STEP_METHODS)) {
     const service = runtime[serviceName];
     for (const methodName of methodNames) {
       const method = service[methodName].bind(service);
-      service[methodName] = (...args) =>
-        isRestoring && shouldFail(stepCount++)
-          ? Promise.reject(new Error('Injected failure'))
-          : method(...args);
+      service[methodName] = async (...args) => {
+        if (!isRestoring) return method(...args);
+        firstArguments.push(args[0]);
+        if (shouldFail(firstArguments.length - 1)) throw new Error('Injected failure');
+        return method(...args);
+      };
     }
   }
   const [{ status }] = await Promise.allSettled([restoreBackupBytes(runtime, backupBytes)]);
   isRestoring = false;
-  return { runtime, stepCount, status };
+  return { runtime, firstArguments, status };
 }
 
 describe('at each step of a restore', () => {
   let stepCount;
+  let commitStep;
   let expectedStates;
 
   beforeAll(async () => {
     const successfulRun = await restoreWithFailures(() => false);
-    stepCount = successfulRun.stepCount;
+    stepCount = successfulRun.firstArguments.length;
+    commitStep = successfulRun.firstArguments.lastIndexOf('COMMIT');
     expectedStates = {
       rejected: await readStoredState(await createJournalRuntime(localJournal)),
       fulfilled: await readStoredState(successfulRun.runtime),
@@ -82,8 +86,7 @@ describe('at each step of a restore', () => {
       statuses.push(status);
     }
 
-    // Only the WAL checkpoint follows the commit.
-    expect(statuses.indexOf('fulfilled')).toBe(stepCount - 1);
+    expect(statuses.indexOf('fulfilled')).toBe(commitStep + 1);
   });
 
   it('a killed process is rolled back and cleaned up at the next launch', async () => {
