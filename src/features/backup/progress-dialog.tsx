@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ScreenWakeLock } from '@/features/voice/screen-wake-lock';
 import { Button } from '@/shared/components/button';
 import { Dialog } from '@/shared/components/dialog';
 import { ProgressBar } from '@/shared/components/progress-bar';
+import { ScreenWakeLock } from '@/shared/components/screen-wake-lock';
 import type { IconName } from '@/shared/theme/icons';
 
 import type { OperationProgress } from './use-cancellable-operation';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/shared/components/button';
 import { Card } from '@/shared/components/card';
+import { ScreenWakeLock } from '@/shared/components/screen-wake-lock';
 import { Text } from '@/shared/components/text';
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
@@ -26,6 +27,7 @@ export function BreathingGuide(): ReactNode {
         tone="accent"
         onPress={phase ? stopCycle : startCycle}
       />
+      {phase && <ScreenWakeLock />}
     </Card>
   );
 }

@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/application/runtime/runtime';
 import { useAudioInterruption } from '@/application/voice/use-audio-interruption';
-
-import { ScreenWakeLock } from './screen-wake-lock';
+import { ScreenWakeLock } from '@/shared/components/screen-wake-lock';
 
 /** Ends playback on navigation, background and lock. Mounted once, in the root layout. */
 export function PlaybackLifecycle(): ReactNode {

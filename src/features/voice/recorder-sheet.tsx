@@ -8,13 +8,13 @@ import { useUnsavedTakes } from '@/application/voice/use-unsaved-takes';
 import type { MemoryLocation } from '@/domain/memory-item';
 import { isFeatureLocked } from '@/domain/plan-access';
 import { openPaywall } from '@/features/paywall/open-paywall';
+import { ScreenWakeLock } from '@/shared/components/screen-wake-lock';
 import { Sheet } from '@/shared/components/sheet';
 import { triggerLightHaptic } from '@/shared/haptics/trigger-light-haptic';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
 import { RecorderControls } from './recorder-controls';
 import { RecorderMeter } from './recorder-meter';
-import { ScreenWakeLock } from './screen-wake-lock';
 import { TakeReview } from './take-review';
 import { useRecorder } from './use-recorder';
 

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ERROR_MESSAGES } from '@/application/errors/error-messages';
 import type { ErrorCode } from '@/domain/app-error';
 import { StepIntro } from '@/features/backup/step-intro';
-import { ScreenWakeLock } from '@/features/voice/screen-wake-lock';
 import { Button } from '@/shared/components/button';
 import { Notice } from '@/shared/components/notice';
 import { Screen } from '@/shared/components/screen';
+import { ScreenWakeLock } from '@/shared/components/screen-wake-lock';
 import { Landscape } from '@/shared/illustrations/landscape';
 import { HERO_CORNERS } from '@/shared/theme/metrics';
 
