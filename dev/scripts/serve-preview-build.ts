@@ -7,7 +7,10 @@ const port = Number(process.argv[2]);
 createServer((request, response) =>
   serveDirectory(request, response, {
     public: 'build/preview',
-    etag: true,
+    // Like a phone's bundle, these files are local after the first load.
+    headers: [
+      { source: '**/*.{js,ttf,wasm}', headers: [{ key: 'Cache-Control', value: 'max-age=3600' }] },
+    ],
     rewrites: [{ source: '**', destination: '/index.html' }],
   }),
 ).listen(port, 'localhost');

@@ -16,6 +16,8 @@ export async function openBrowserSqlConnection(isStorageFull: boolean): Promise<
   performance.mark('sqlite:start');
   const connection = await openDeviceSqlConnection();
   performance.measure('wasm', 'sqlite:start');
+  // Without shared memory, SQLite accepts WAL, which phones use, only under an exclusive lock.
+  await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE');
   // Each page read is a slow call into the browser's file system, so use large, cached pages.
   await connection.executeScript('PRAGMA page_size = 65536; PRAGMA cache_size = -65536');
   return isStorageFull ? { ...connection, runStatement: rejectWrite } : connection;

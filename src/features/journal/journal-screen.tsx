@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useDrafts } from '@/application/entries/use-drafts';
 import { parseSearchTerms } from '@/domain/search';
@@ -18,7 +18,7 @@ import { useTimeline } from './use-timeline';
 export function JournalScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
-  const searchTerms = parseSearchTerms(query);
+  const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
   const timeline = useTimeline({ ...filter, searchTerms });
   const drafts = useDrafts();
 

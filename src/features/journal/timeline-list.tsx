@@ -46,6 +46,8 @@ export function TimelineList({
         </>
       )}
       contentContainerStyle={styles.content}
+      // The default batch of 2 needs three layout passes to fill the viewport.
+      overrideProps={{ initialDrawBatchSize: 6 }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // By default the list would insert a new entry above the viewport.

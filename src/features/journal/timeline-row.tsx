@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MOOD_LABELS, STAGE_LABELS } from '@/content/labels';
@@ -20,7 +20,10 @@ interface TimelineRowProps {
 }
 
 /** An entry's summary, which opens the entry. */
-export function TimelineRow({ entry, searchTerms = [] }: TimelineRowProps): ReactNode {
+export const TimelineRow = memo(function TimelineRow({
+  entry,
+  searchTerms = [],
+}: TimelineRowProps): ReactNode {
   const styles = useStyles();
   const time = useEntryTime(entry.createdAt);
   const { title, excerpt, moodScore, stage, lovedOneName } = entry;
@@ -70,7 +73,7 @@ export function TimelineRow({ entry, searchTerms = [] }: TimelineRowProps): Reac
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 14, paddingVertical: SPACING.sm },

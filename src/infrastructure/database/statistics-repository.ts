@@ -11,14 +11,18 @@ export function countMoodLogs(executor: SqlExecutor): Promise<number> {
 }
 
 /** Returns the check-ins in date order. */
-export function listMoodPoints(
+export async function listMoodPoints(
   executor: SqlExecutor,
   { startDate, endDate }: DateRange,
 ): Promise<MoodPoint[]> {
-  return executor.queryRows(
-    'SELECT date, score FROM mood_logs WHERE date BETWEEN ? AND ? ORDER BY date',
+  // One JSON value crosses from SQLite much faster than thousands of rows.
+  const row = await queryFirstRow<{ json: string }>(
+    executor,
+    `SELECT json_group_array(json_object('date', date, 'score', score)) AS json
+     FROM (SELECT date, score FROM mood_logs WHERE date BETWEEN ? AND ? ORDER BY date)`,
     [startDate, endDate],
   );
+  return JSON.parse(row?.json ?? '[]') as MoodPoint[];
 }
 
 /** Returns the entry count of every stage, zero included, highest first. */

@@ -1,5 +1,5 @@
 import { SymbolView } from 'expo-symbols';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/shared/theme/colors';
@@ -16,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textPrimary',
+}: IconProps): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const [sfSymbol, materialSymbol] = ICONS[name];
@@ -33,6 +37,6 @@ export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps): Rea
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ centered: { alignItems: 'center', justifyContent: 'center' } });
