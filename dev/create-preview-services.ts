@@ -51,7 +51,7 @@ export async function createPreviewServices(
     keyValueStore: createBrowserKeyValueStore(isStorageFull),
     networkMonitor: new FakeNetworkMonitor(parameters.billing !== 'offline'),
     openSqlConnection: () => openBrowserSqlConnection(isStorageFull),
-    pdfExporter: createBrowserPdfExporter(fileSystem),
+    pdfExporter: createBrowserPdfExporter(fileSystem, parameters.printing),
     photoLibrary: createBrowserPhotoLibrary(fileSystem, parameters.photos),
     reminderScheduler: new FakeReminderScheduler(parameters.notifications === 'granted'),
     screenProtection: new FakeScreenProtection(),

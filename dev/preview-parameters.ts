@@ -12,6 +12,7 @@ export const STAND_IN_MODES = {
   microphone: ['granted', 'denied'],
   notifications: ['granted', 'denied'],
   storage: ['available', 'full'],
+  printing: ['success', 'pending', 'failure'],
 } as const;
 
 export const SEED_NAMES = ['none', 'empty', 'sample', 'large'] as const;
@@ -26,6 +27,7 @@ const parametersSchema = z.object({
   microphone: z.enum(STAND_IN_MODES.microphone).default('granted'),
   notifications: z.enum(STAND_IN_MODES.notifications).default('granted'),
   storage: z.enum(STAND_IN_MODES.storage).default('available'),
+  printing: z.enum(STAND_IN_MODES.printing).default('success'),
 });
 
 export type PreviewParameters = z.infer<typeof parametersSchema>;
