@@ -9,7 +9,8 @@ export type SettingsUpdate = Partial<Settings> | ((settings: Settings) => Partia
 
 interface SettingsState {
   settings: Settings;
-  /** True from reading a value that does not parse until `resetSettings`. Nothing is written. */
+  wasMissingAtLaunch: boolean;
+  /** True from finding an invalid or lost value until `resetSettings`. Nothing is written. */
   isCorrupt: boolean;
   /** Changes `settings` only after the write has succeeded. */
   updateSettings: (update: SettingsUpdate) => Promise<void>;
@@ -20,7 +21,7 @@ interface SettingsState {
 export type SettingsStore = StoreApi<SettingsState>;
 
 /** A corrupt value is not a first run, and the lock may have been on. */
-const CORRUPT_SETTINGS_FALLBACK: Settings = {
+export const CORRUPT_SETTINGS_FALLBACK: Settings = {
   ...DEFAULT_SETTINGS,
   lockEnabled: true,
   onboardingCompleted: true,
@@ -32,6 +33,7 @@ export async function loadSettingsStore(keyValueStore: KeyValueStore): Promise<S
   const enqueueTask = createTaskQueue();
   return createStore((setState, getState) => ({
     settings: value ?? (isCorrupt ? CORRUPT_SETTINGS_FALLBACK : DEFAULT_SETTINGS),
+    wasMissingAtLaunch: status === 'missing',
     isCorrupt,
 
     updateSettings: (update) =>
