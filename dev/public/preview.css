@@ -27,6 +27,15 @@ textarea {
   scrollbar-width: none;
 }
 
+/*
+ * As on a phone, a covered screen keeps its layout. The web stack gives it display: none, under
+ * which FlashList measures each row as 0 pixels high and mounts hundreds of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .message {
   margin: auto;
   padding: 24px;
