@@ -48,6 +48,24 @@ describe('onboarding', () => {
     expect(screen.getByText('Your journal is only on this phone')).toBeOnTheScreen();
   });
 
+  it('continues from an empty form without adding anyone', async () => {
+    const { sqlConnection } = await beginOnboarding();
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('button', { name: 'Turn on the lock' })).toBeOnTheScreen();
+    expect(await listLovedOnes(sqlConnection)).toEqual([]);
+  });
+
+  it('does not discard a relationship that was typed without a name', async () => {
+    await beginOnboarding();
+    await typeText('Who they are to you', 'Mum');
+
+    await pressButton('Continue');
+
+    expect(screen.getByLabelText('Who they are to you')).toHaveDisplayValue('Mum');
+  });
+
   it('creates no duplicate person after quitting halfway', async () => {
     const services = await beginOnboarding();
     await submitName('Margaret');

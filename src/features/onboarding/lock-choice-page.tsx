@@ -42,6 +42,7 @@ export function LockChoicePage({ onBack }: { onBack: () => void }): ReactNode {
           <Button
             label="Not now"
             tone="plain"
+            isCompact
             onPress={() => completion.mutate({ lockEnabled: false })}
           />
         </>

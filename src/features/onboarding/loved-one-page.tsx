@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { saveLovedOne } from '@/application/loved-ones/save-loved-one';
@@ -23,7 +23,10 @@ interface LovedOnePageProps {
 
 export function LovedOnePage({ form, onBack, onContinue }: LovedOnePageProps): ReactNode {
   const [id, name] = useWatch({ control: form.control, name: ['id', 'name'] });
+  const { isDirty } = useFormState({ control: form.control });
+  const isFormEmpty = name === '' && !isDirty;
   const saveOperation = useOperation(saveLovedOne, { onSuccess: onContinue });
+  const submitForm = form.handleSubmit((lovedOne) => saveOperation.mutate(lovedOne));
   useBackHandler(onBack);
   return (
     <Screen
@@ -41,10 +44,7 @@ export function LovedOnePage({ form, onBack, onContinue }: LovedOnePageProps): R
       footer={
         <>
           <PageIndicator pageName="loved-one" />
-          <Button
-            label="Continue"
-            onPress={form.handleSubmit((lovedOne) => saveOperation.mutate(lovedOne))}
-          />
+          <Button label="Continue" onPress={isFormEmpty ? onContinue : submitForm} />
         </>
       }
     >

@@ -18,7 +18,8 @@ interface WelcomePageProps {
 }
 
 export function WelcomePage({ onContinue, onRestore }: WelcomePageProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const illustrationHeight = (height * ILLUSTRATION_HEIGHT_RATIO) / Math.max(fontScale, 1);
   return (
     <Screen
       footer={
@@ -30,7 +31,7 @@ export function WelcomePage({ onContinue, onRestore }: WelcomePageProps): ReactN
       }
     >
       <View style={styles.illustration}>
-        <Landscape height={height * ILLUSTRATION_HEIGHT_RATIO} hasSprig />
+        <Landscape height={illustrationHeight} hasSprig />
       </View>
       <View style={styles.titles}>
         <Text variant="eyebrow" color="accent">
