@@ -7,7 +7,6 @@ import { SupportPage } from '@/features/support/support-page';
 import type { AuthenticationResult } from '@/infrastructure/platform/authenticator';
 import { Button } from '@/shared/components/button';
 import { FocusedTitle } from '@/shared/components/focused-title';
-import { Notice } from '@/shared/components/notice';
 import { Screen } from '@/shared/components/screen';
 import { Text } from '@/shared/components/text';
 import { useBackHandler } from '@/shared/hooks/use-back-handler';
@@ -18,20 +17,21 @@ import { type UnlockPrompt, useUnlockPrompt } from './use-unlock-prompt';
 
 const SPRIG_HEIGHT_RATIO = 0.22;
 
-const NOTICES: Partial<Record<AuthenticationResult, ErrorMessage>> = {
-  failure: ERROR_MESSAGES.UnlockFailed,
-  lockout: ERROR_MESSAGES.UnlockLockout,
-};
-
 const LOCKED_TEXT = {
   title: 'Your journal is locked',
   message: 'Everything is where you left it.',
 };
 
-const NO_PASSCODE_TEXT = {
-  title: 'This phone no longer has a passcode',
-  message:
-    'Without one, anyone holding it can open your journal. Set a passcode in your phone’s settings and the lock will work again.',
+const TEXTS_BY_RESULT: Record<AuthenticationResult, ErrorMessage> = {
+  success: LOCKED_TEXT,
+  cancel: LOCKED_TEXT,
+  failure: ERROR_MESSAGES.UnlockFailed,
+  lockout: ERROR_MESSAGES.UnlockLockout,
+  'no-passcode': {
+    title: 'This phone no longer has a passcode',
+    message:
+      'Without one, anyone holding it can open your journal. Set a passcode in your phone’s settings and the lock will work again.',
+  },
 };
 
 function UnlockButton({ lastResult, startPrompt }: UnlockPrompt): ReactNode {
@@ -41,10 +41,9 @@ function UnlockButton({ lastResult, startPrompt }: UnlockPrompt): ReactNode {
 }
 
 function UnlockPage({ onOpenSupport }: { onOpenSupport: () => void }): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { lastResult, startPrompt } = useUnlockPrompt();
-  const { title, message } = lastResult === 'no-passcode' ? NO_PASSCODE_TEXT : LOCKED_TEXT;
-  const notice = lastResult && NOTICES[lastResult];
+  const { title, message } = lastResult ? TEXTS_BY_RESULT[lastResult] : LOCKED_TEXT;
   const footer = (
     <>
       <UnlockButton lastResult={lastResult} startPrompt={startPrompt} />
@@ -54,7 +53,7 @@ function UnlockPage({ onOpenSupport }: { onOpenSupport: () => void }): ReactNode
   return (
     <Screen footer={footer}>
       <View style={styles.content}>
-        <Sprig height={height * SPRIG_HEIGHT_RATIO} hasBlossoms />
+        <Sprig height={(height * SPRIG_HEIGHT_RATIO) / Math.max(fontScale, 1)} hasBlossoms />
         <View style={styles.texts}>
           <FocusedTitle key={title} variant="display" align="center">
             {title}
@@ -64,7 +63,6 @@ function UnlockPage({ onOpenSupport }: { onOpenSupport: () => void }): ReactNode
           </Text>
         </View>
       </View>
-      {notice && <Notice {...notice} />}
     </Screen>
   );
 }
