@@ -23,6 +23,11 @@ const ERASE_FACTS: readonly Fact[] = [
       'Every entry, draft, mood, memorial, photo and voice note, and your settings. We have no copy to give back.',
   },
   {
+    icon: 'archive',
+    title: 'Files you saved elsewhere stay',
+    description: 'That includes backups, readable copies and summaries.',
+  },
+  {
     icon: 'premium',
     title: 'A subscription is not canceled',
     description: 'If you have one, it continues until you cancel it in your app store.',
