@@ -6,7 +6,7 @@ import type { SubscriptionPlan } from '@/infrastructure/billing/billing-service'
 
 import { useIsConnected } from './use-is-connected';
 
-export type PlansState =
+type PlansState =
   { status: 'loading' } | { status: 'loaded'; plans: SubscriptionPlan[] } | UnavailablePlansState;
 
 /** `disconnected`: the phone has no connection. `failed`: it has one, but the request failed. */
