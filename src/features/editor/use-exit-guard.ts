@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
 
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
@@ -9,10 +10,17 @@ import type { DraftAutosave } from './use-draft-autosave';
 export function useExitGuard({ status, flushDraft }: DraftAutosave, copyDraft: () => void): void {
   const navigation = useNavigation();
   const { showDialog } = useOverlay();
+  const isFlushingRef = useRef(false);
 
   usePreventRemove(status === 'dirty', async ({ data }) => {
+    // A second tap on Close during the write would also close the screen below the editor.
+    if (isFlushingRef.current) return;
+    isFlushingRef.current = true;
+    const isStored = await flushDraft();
+    isFlushingRef.current = false;
+
     const exitEditor = (): void => navigation.dispatch(data.action);
-    if (await flushDraft()) return exitEditor();
+    if (isStored) return exitEditor();
     showDialog({
       icon: 'warning',
       tone: 'danger',

@@ -28,11 +28,10 @@ export function EntryScreen(): ReactNode {
   );
   const hasDraft = useDrafts()?.some((draft) => draft.id === id);
   const entryDeletion = useOperation(deleteJournalEntry, {
-    onSuccess: () => {
-      showToast('Entry deleted');
-      navigateBack();
-    },
+    onSuccess: () => showToast('Entry deleted'),
   });
+  // This onSuccess does not run once the screen is closed, so it never closes another one.
+  const deleteEntry = (): void => entryDeletion.mutate(id, { onSuccess: navigateBack });
 
   function confirmDeletion(): void {
     showDialog({
@@ -40,7 +39,7 @@ export function EntryScreen(): ReactNode {
       tone: 'danger',
       title: 'Delete this entry?',
       message: 'It will be removed from this phone and can’t be brought back.',
-      actions: [{ label: 'Delete entry', tone: 'danger', onPress: () => entryDeletion.mutate(id) }],
+      actions: [{ label: 'Delete entry', tone: 'danger', onPress: deleteEntry }],
       dismissLabel: 'Keep it',
     });
   }

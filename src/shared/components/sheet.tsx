@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRouteChangeListener } from '@/shared/navigation/use-route-change-listener';
 import { ModalLayer } from '@/shared/overlay/modal-layer';
 import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
 import { createStyleHook } from '@/shared/theme/theme';
@@ -46,6 +47,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useRouteChangeListener(onClose);
   return (
     <ModalLayer label={title} onClose={onClose}>
       <BottomSheet

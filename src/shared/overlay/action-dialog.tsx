@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/shared/components/button';
 import { Dialog } from '@/shared/components/dialog';
+import { useRouteChangeListener } from '@/shared/navigation/use-route-change-listener';
 
 import type { DialogOptions } from './overlay-context';
 
@@ -11,6 +12,10 @@ export function ActionDialog({
   dismissLabel,
   ...dialogProps
 }: DialogOptions & { onClose: () => void }): ReactNode {
+  useRouteChangeListener(() => {
+    // The actions apply to the screen that opened the dialog.
+    if (actions.length > 0) dialogProps.onClose();
+  });
   return (
     <Dialog {...dialogProps}>
       {actions.map(({ label, tone, onPress }) => (
