@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import { createMoodLog } from '@test/helpers/records';
 import { renderApp, restartApp } from '@test/helpers/render-app';
-import { advanceTime, pressButton, pressControl, typeText } from '@test/helpers/user-actions';
+import {
+  advanceTime,
+  openDeepLink,
+  pressButton,
+  pressControl,
+  typeText,
+} from '@test/helpers/user-actions';
 
 describe('the mood check-in', () => {
   it('stores a mood logged at 01:30 under that local date', async () => {
@@ -63,5 +70,60 @@ describe('the mood check-in', () => {
     await pressButton('Close');
 
     expect(screen.getByText('The note is 1 character over the limit of 280.')).toBeOnTheScreen();
+  });
+});
+
+describe('a note whose day leaves the free history at midnight', () => {
+  async function typeNoteUntilMidnight(note) {
+    const services = await renderApp({
+      now: '2027-03-15T23:59:59Z',
+      moodLogs: [createMoodLog({ date: '2027-02-14' })],
+    });
+    await openDeepLink('/calendar?date=2027-02-14');
+    await pressButton('More feelings and a note');
+    await typeText('Note', note);
+    await advanceTime(services, 1_000);
+    return services;
+  }
+
+  it('is saved', async () => {
+    const { sqlConnection } = await typeNoteUntilMidnight('Slept badly');
+
+    expect(await sqlConnection.queryRows('SELECT note FROM mood_logs')).toEqual([
+      { note: 'Slept badly' },
+    ]);
+  });
+
+  it('can be copied if it is too long to save', async () => {
+    await typeNoteUntilMidnight('a'.repeat(281));
+
+    await pressButton('Copy my note');
+
+    expect(setStringAsync).toHaveBeenCalledWith('a'.repeat(281));
+  });
+});
+
+describe('a note with full storage', () => {
+  beforeEach(async () => {
+    const { sqlConnection } = await renderApp({ moodLogs: [createMoodLog()] });
+    await pressButton('More feelings and a note');
+    await typeText('Note', 'Slept badly');
+    // A note fits in its existing page, so max_page_count would not refuse it.
+    jest
+      .spyOn(sqlConnection, 'runStatement')
+      .mockRejectedValue(new Error('database or disk is full'));
+    await pressButton('Done');
+  });
+
+  it('stays in its field when the writer keeps writing', async () => {
+    await pressButton('Keep writing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept badly');
+  });
+
+  it('closes when the writer agrees to lose it', async () => {
+    await pressButton('Close without saving');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 });

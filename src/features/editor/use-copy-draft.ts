@@ -1,14 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import type { Draft } from '@/domain/draft';
-import { useOverlay } from '@/shared/overlay/overlay-context';
+import { useClipboardCopy } from '@/shared/overlay/use-clipboard-copy';
 
 /** Returns a function that copies the editor's current title and body to the clipboard. */
 export function useCopyDraft(getDraft: () => Pick<Draft, 'title' | 'body'>): () => Promise<void> {
-  const { showToast } = useOverlay();
-  return async () => {
+  const copyText = useClipboardCopy();
+  return () => {
     const { title, body } = getDraft();
-    await setStringAsync([title, body].filter(Boolean).join('\n\n'));
-    showToast('Copied');
+    return copyText([title, body].filter(Boolean).join('\n\n'));
   };
 }

@@ -1,70 +1,59 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 
+import type { Runtime } from '@/application/runtime/runtime';
 import { useOperation } from '@/application/runtime/use-operation';
 import { summaryNoteSchema } from '@/domain/therapist-summary';
+import { useNoteForm } from '@/features/mood/use-note-form';
 import { writeSummaryNote } from '@/infrastructure/storage/summary-note-repository';
 import { Button } from '@/shared/components/button';
 import { Sheet } from '@/shared/components/sheet';
 import { TextField } from '@/shared/components/text-field';
 import { WrappingRow } from '@/shared/components/wrapping-row';
-import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
 import { SUMMARY_LABELS } from './summary-labels';
-
-const noteFormSchema = z.object({ note: summaryNoteSchema });
 
 interface NoteSheetProps {
   storedNote: string;
   onClose: () => void;
 }
 
-/** Every way of closing the sheet saves the note first. */
+function saveNote({ keyValueStore }: Runtime, note: string): Promise<void> {
+  return writeSummaryNote(keyValueStore, note);
+}
+
 export function NoteSheet({ storedNote, onClose }: NoteSheetProps): ReactNode {
   const { showDialog } = useOverlay();
-  const noteSave = useOperation(({ keyValueStore }, note: string) =>
-    writeSummaryNote(keyValueStore, note),
-  );
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(noteFormSchema),
-    defaultValues: { note: storedNote },
+  const { form, saveAndClose, discardAndClose } = useNoteForm({
+    noteSchema: summaryNoteSchema,
+    storedNote,
+    saveNote,
+    onClose,
+  });
+  const noteRemoval = useOperation((runtime) => saveNote(runtime, ''), {
+    onSuccess: discardAndClose,
   });
 
-  function submitNote(onSuccess?: () => void): void {
-    void handleSubmit(({ note }) => {
-      if (note === storedNote) onSuccess?.();
-      else noteSave.mutate(note, { onSuccess });
-    })();
-  }
-
   function confirmRemoval(): void {
-    const removeNote = (): void => noteSave.mutate('', { onSuccess: onClose });
     showDialog({
       icon: 'trash',
       tone: 'danger',
       title: 'Remove this note?',
-      actions: [{ label: 'Remove note', tone: 'danger', onPress: removeNote }],
+      actions: [{ label: 'Remove note', tone: 'danger', onPress: noteRemoval.mutate }],
       dismissLabel: 'Keep it',
     });
   }
-
-  useAppStateListener((appState) => {
-    if (appState !== 'active') submitNote();
-  });
 
   return (
     <Sheet
       title={SUMMARY_LABELS.note}
       description="It goes in each summary until you remove it."
       isSwipeEnabled={false}
-      onClose={() => submitNote(onClose)}
+      onClose={saveAndClose}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="note"
         label="Note"
         placeholder="A question, or something that is hard to say out loud"
@@ -72,10 +61,10 @@ export function NoteSheet({ storedNote, onClose }: NoteSheetProps): ReactNode {
         style={styles.input}
       />
       <WrappingRow>
-        {(formState.isDirty || storedNote !== '') && (
+        {(form.formState.isDirty || storedNote !== '') && (
           <Button label="Remove" tone="neutral" onPress={confirmRemoval} />
         )}
-        <Button label="Done" onPress={() => submitNote(onClose)} />
+        <Button label="Done" onPress={saveAndClose} />
       </WrappingRow>
     </Sheet>
   );
