@@ -76,6 +76,18 @@ defineScreenState('journal-no-match', '/journal?seed=sample', async (page) => {
   await page.getByText('Nothing matches').waitFor();
 });
 
+defineScreenState('journal-long-search', '/journal?seed=sample', async (page) => {
+  await page.getByRole('searchbox').fill(`${BODY} `.repeat(10));
+  await page.getByText('over the limit').waitFor();
+});
+
+defineScreenState('journal-only-older', '/?seed=sample', async (page) => {
+  await getControl(page, 'button', 'Write').waitFor();
+  await page.clock.setSystemTime(Date.now() + 60 * 86_400_000);
+  await page.goto('/journal');
+  await page.getByText('Your words are still here').waitFor();
+});
+
 defineScreenState('entry', '/journal?seed=sample', async (page) => {
   await pressButton(page, /Two taps/);
   await getControl(page, 'button', 'Edit').waitFor();

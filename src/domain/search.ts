@@ -1,3 +1,5 @@
+import { createTextSchema } from './text';
+
 export interface TextSegment {
   text: string;
   isMatch: boolean;
@@ -6,6 +8,11 @@ export interface TextSegment {
 export const SEARCH_DEBOUNCE_MS = 200;
 export const EXCERPT_LENGTH = 200;
 const EXCERPT_LEADING_CONTEXT_LENGTH = 30;
+
+/** Each term is one SQL condition, and SQLite limits the depth of an expression to 1,000. */
+const MAX_QUERY_LENGTH = 500;
+
+export const searchQuerySchema = createTextSchema('The search', MAX_QUERY_LENGTH);
 
 /** Characters that Unicode decomposition does not fold. */
 const CHARACTER_REPLACEMENTS: Record<string, string> = {

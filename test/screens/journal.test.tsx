@@ -65,6 +65,33 @@ describe('Journal', () => {
     expect(screen.getByText(/match$/)).toHaveTextContent('Full match');
   });
 
+  it('explains a pasted search over the limit', async () => {
+    const services = await renderJournal({ entries: [createEntry()] });
+    const distinctTerms = Array.from({ length: 2_000 }, (_, index) => 1_000 + index);
+
+    await searchJournal(services, distinctTerms.join(' '));
+
+    expect(
+      screen.getByText('The search is 9,499 characters over the limit of 500.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('drops the filter on a loved one whose page is removed', async () => {
+    const lovedOne = createLovedOne();
+    await renderJournal({
+      lovedOnes: [lovedOne],
+      entries: [createEntry({ lovedOneId: lovedOne.id })],
+    });
+    await selectOption('Loved one', 'Margaret');
+    await openDeepLink(`/loved-one/${lovedOne.id}`);
+
+    await pressButton('Page options');
+    await pressButton('Remove this page');
+    await pressButton('Remove page');
+
+    expect(screen.getByText('Entry body')).toBeOnTheScreen();
+  });
+
   it('keeps an entry when its deletion is declined', async () => {
     await renderJournal({ entries: [createEntry({ body: 'Kept' })] });
     await pressButton(/^Kept/);
@@ -91,6 +118,12 @@ describe('the free history window', () => {
     await renderJournal({ entries });
 
     expect(screen.getByText('1 older entry is safe')).toBeOnTheScreen();
+  });
+
+  it('does not look like a new journal when every entry is older', async () => {
+    await renderJournal({ entries: [hiddenEntry] });
+
+    expect(screen.getByText('Your words are still here')).toBeOnTheScreen();
   });
 
   it('lists older entries once the writer subscribes', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { useRuntime } from '@/application/runtime/runtime';
@@ -15,7 +15,11 @@ import { triggerLightHaptic } from '@/shared/haptics/trigger-light-haptic';
 import { STAGE_OPTIONS, useLovedOneOptions } from './entry-options';
 import { LengthCounter } from './length-counter';
 
-export function EditorToolbar({ control }: { control: Control<Draft> }): ReactNode {
+export const EditorToolbar = memo(function EditorToolbar({
+  control,
+}: {
+  control: Control<Draft>;
+}): ReactNode {
   const { clock } = useRuntime();
   const { field: moodField } = useController({ control, name: 'moodSelection' });
   const { field: stageField } = useController({ control, name: 'stage' });
@@ -64,4 +68,4 @@ export function EditorToolbar({ control }: { control: Control<Draft> }): ReactNo
       </ChipBar>
     </>
   );
-}
+});

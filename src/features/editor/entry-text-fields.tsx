@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,11 @@ import { TextInput } from '@/shared/components/text-input';
 import { SPACING } from '@/shared/theme/metrics';
 
 /** Each input grows with its text, and the screen's scroll view follows the caret. */
-export function EntryTextFields({ form }: { form: UseFormReturn<Draft> }): ReactNode {
+export const EntryTextFields = memo(function EntryTextFields({
+  form,
+}: {
+  form: UseFormReturn<Draft>;
+}): ReactNode {
   return (
     <>
       <Controller
@@ -50,7 +54,7 @@ export function EntryTextFields({ form }: { form: UseFormReturn<Draft> }): React
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { marginTop: SPACING.sm },

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { addDays, type CalendarDate, isSameYear } from '@/domain/calendar-date';
 import { RuledHeading } from '@/shared/components/ruled-heading';
 import { formatDate } from '@/shared/format/date-format';
 
-export function DayHeading({ date }: { date: CalendarDate }): ReactNode {
+export const DayHeading = memo(function DayHeading({ date }: { date: CalendarDate }): ReactNode {
   const currentDate = useCurrentDate();
   if (date === currentDate || date === addDays(currentDate, -1)) {
     return (
@@ -21,4 +21,4 @@ export function DayHeading({ date }: { date: CalendarDate }): ReactNode {
       detail={formatDate(date, isSameYear(date, currentDate) ? 'shortDayMonth' : 'shortDate')}
     />
   );
-}
+});

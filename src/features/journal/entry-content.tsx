@@ -12,6 +12,7 @@ import { Tag } from '@/shared/components/tag';
 import { Text } from '@/shared/components/text';
 import { formatDate } from '@/shared/format/date-format';
 import { Sprig } from '@/shared/illustrations/sprig';
+import { useIsCovered } from '@/shared/overlay/covered-context';
 import { SPACING } from '@/shared/theme/metrics';
 
 import { useEntryTime } from './use-entry-time';
@@ -21,13 +22,15 @@ export function EntryContent({ entry }: { entry: Entry }): ReactNode {
   const moodLog = useMoodLog(entry.entryDate);
   const lovedOne = useLovedOnes()?.find(({ id }) => id === entry.lovedOneId);
   const prompt = findPrompt(entry.promptId);
+  // Android's selection toolbar, with Copy and Share, is a separate window above the lock screen.
+  const isSelectable = !useIsCovered();
   return (
     <View style={styles.content}>
       <View style={styles.heading}>
         <Text variant="eyebrow" color="accent">
           {formatDate(entry.entryDate, 'longDate')} · {time}
         </Text>
-        <Text role="heading" variant="display" selectable>
+        <Text role="heading" variant="display" selectable={isSelectable}>
           {entry.title || formatDate(entry.entryDate, 'weekday')}
         </Text>
         <View style={styles.tags}>
@@ -39,7 +42,7 @@ export function EntryContent({ entry }: { entry: Entry }): ReactNode {
         </View>
       </View>
       {prompt && <PromptQuote text={prompt.text} />}
-      <Text variant="prose" selectable>
+      <Text variant="prose" selectable={isSelectable}>
         {entry.body}
       </Text>
       <View style={styles.endMark}>

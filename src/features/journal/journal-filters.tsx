@@ -2,17 +2,10 @@ import type { ReactNode } from 'react';
 
 import { STAGE_OPTIONS, useLovedOneOptions } from '@/features/editor/entry-options';
 import { MOOD_OPTIONS } from '@/features/mood/mood-options';
-import type { TimelineFilter } from '@/infrastructure/database/timeline-repository';
 import { ChipBar } from '@/shared/components/chip-bar';
 import { SelectChip } from '@/shared/components/select-chip';
 
-export type JournalFilter = Required<Pick<TimelineFilter, 'stage' | 'lovedOneId' | 'moodScore'>>;
-
-export const EMPTY_JOURNAL_FILTER: JournalFilter = {
-  stage: null,
-  lovedOneId: null,
-  moodScore: null,
-};
+import type { JournalFilter } from './use-journal-filter';
 
 interface JournalFiltersProps {
   filter: JournalFilter;

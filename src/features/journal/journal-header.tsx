@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
 import { useMonthlyQuota } from '@/application/entries/use-monthly-quota';
@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/icon-button';
 import { TabHeader } from '@/shared/components/tab-header';
 import { formatDate } from '@/shared/format/date-format';
 
-export function JournalHeader(): ReactNode {
+export const JournalHeader = memo(function JournalHeader(): ReactNode {
   const monthName = formatDate(useCurrentDate(), 'month');
   const entryCount = useMonthlyQuota()?.entryCount;
   return (
@@ -25,4 +25,4 @@ export function JournalHeader(): ReactNode {
       <IconButton icon="edit" label="New entry" tone="primary" onPress={openEditor} />
     </TabHeader>
   );
-}
+});

@@ -2,22 +2,23 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useDrafts } from '@/application/entries/use-drafts';
 import { parseSearchTerms } from '@/domain/search';
-import { openEditor } from '@/features/editor/open-editor';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
-import { Screen, ScreenFrame } from '@/shared/components/screen';
+import { ScreenFrame } from '@/shared/components/screen';
 
 import { DraftCard } from './draft-card';
+import { EmptyJournalPage } from './empty-journal-page';
 import { HiddenEntriesRow } from './hidden-entries-row';
-import { EMPTY_JOURNAL_FILTER, JournalFilters } from './journal-filters';
+import { JournalFilters } from './journal-filters';
 import { JournalHeader } from './journal-header';
 import { SearchField } from './search-field';
 import { TimelineList } from './timeline-list';
+import { EMPTY_JOURNAL_FILTER, useJournalFilter } from './use-journal-filter';
 import { useTimeline } from './use-timeline';
 
 export function JournalScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState(EMPTY_JOURNAL_FILTER);
+  const [filter, setFilter] = useJournalFilter();
   const searchTerms = useMemo(() => parseSearchTerms(query), [query]);
   const timeline = useTimeline({ ...filter, searchTerms });
   const drafts = useDrafts();
@@ -26,18 +27,8 @@ export function JournalScreen(): ReactNode {
   const hasCriteria = hasFilter || searchTerms.length > 0;
   const hasNoEntries = !timeline.isLoading && timeline.entries.length === 0;
 
-  if (!drafts) return <ScreenFrame header={<JournalHeader />} />;
-
-  if (hasNoEntries && !hasCriteria && drafts.length === 0) {
-    return (
-      <Screen header={<JournalHeader />}>
-        <EmptyState title="Your words will live here" message="One line is enough.">
-          <Button label="Write" icon="edit" onPress={openEditor} />
-        </EmptyState>
-        <HiddenEntriesRow />
-      </Screen>
-    );
-  }
+  if (!drafts || timeline.isPending) return <ScreenFrame header={<JournalHeader />} />;
+  if (hasNoEntries && !hasCriteria && drafts.length === 0) return <EmptyJournalPage />;
 
   const noMatchState = (
     <EmptyState

@@ -13,6 +13,8 @@ import {
 
 export interface Timeline {
   entries: TimelineEntry[];
+  /** True until the first page of any filter is read. */
+  isPending: boolean;
   /** True until the first page of the current filter is read; `entries` are the previous ones. */
   isLoading: boolean;
   hasNextPage: boolean;
@@ -35,6 +37,7 @@ export function useTimeline(criteria: Omit<TimelineFilter, 'startDate'>): Timeli
   });
   return {
     entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
+    isPending,
     isLoading: isPending || isPlaceholderData,
     hasNextPage,
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/shared/theme/metrics';
 import { createStyleHook } from '@/shared/theme/theme';
 
+import { ScrollEdge, useScrollOverflow } from './scroll-edge';
+
 interface ScreenFrameProps {
   header?: ReactNode;
   /** Extends the content under the status bar, for a cover illustration. */
@@ -45,11 +47,16 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { topOverflow, bottomOverflow, scrollViewProps } = useScrollOverflow(SPACING.gutter);
   const footerContent = toolbar ?? footer;
   return (
     <ScreenFrame {...frameProps}>
+      <ScrollEdge overflow={topOverflow} />
       <KeyboardAwareScrollView
+        {...scrollViewProps}
         bottomOffset={footerHeight + SPACING.xl}
+        // By default, hiding the keyboard scrolls back to the offset at which typing began.
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.scrollView}
@@ -62,6 +69,7 @@ export function Screen({
       </KeyboardAwareScrollView>
       {footerContent && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          {!toolbar && <ScrollEdge overflow={bottomOverflow} />}
           <View
             style={[toolbar ? styles.toolbar : styles.footer, { paddingBottom: insets.bottom }]}
           >

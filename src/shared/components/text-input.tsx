@@ -41,7 +41,7 @@ export function TextInput({
         styles.input,
         TYPOGRAPHY[variant],
         { color: colors.textPrimary },
-        props.multiline && styles.multiline,
+        props.multiline ? styles.multiline : styles.singleLine,
         style,
       ]}
       {...props}
@@ -52,5 +52,7 @@ export function TextInput({
 
 const styles = StyleSheet.create({
   input: { padding: 0 },
+  // With a lineHeight, iOS draws the text of a single-line input below its center.
+  singleLine: { lineHeight: undefined },
   multiline: { textAlignVertical: 'top' },
 });
