@@ -47,6 +47,19 @@ describe('startup', () => {
     expect(screen.getByText('Valid draft')).toBeOnTheScreen();
   });
 
+  it('opens Today when one draft cannot be read', async () => {
+    const services = await createSeededServices({ drafts: [createDraft()] });
+    const { keyValueStore } = services;
+    keyValueStore.getItem = async (key) => {
+      if (key.startsWith('draft:')) throw new Error('Row too big to fit into CursorWindow');
+      return keyValueStore.values.get(key) ?? null;
+    };
+
+    await launchApp(services);
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
   it('shows the failure screen, not an empty journal, when a later read fails', async () => {
     const { sqlConnection } = await renderApp();
     jest.spyOn(sqlConnection, 'queryRows').mockRejectedValue(new Error('disk I/O error'));

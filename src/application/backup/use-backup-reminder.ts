@@ -6,7 +6,7 @@ import { canShowBackupReminder } from '@/domain/backup/backup-reminder';
 import type { CalendarDate } from '@/domain/calendar-date';
 import { convertToLocalDateTime, getDayStartEpochMs } from '@/domain/local-time';
 import { hasContentBetween } from '@/infrastructure/database/backup-repository';
-import { listDrafts } from '@/infrastructure/storage/draft-repository';
+import { listReadableDrafts } from '@/infrastructure/storage/draft-repository';
 
 const EPOCH_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
@@ -15,7 +15,7 @@ async function hasContentSinceBackup(runtime: Runtime, date: CalendarDate): Prom
   const start = getSettings(runtime).lastBackupAt ?? EPOCH_TIMESTAMP;
   const end = new Date(getDayStartEpochMs(date, runtime.clock)).toISOString();
   if (await hasContentBetween(runtime.database, start, end)) return true;
-  const drafts = await listDrafts(runtime.keyValueStore);
+  const drafts = await listReadableDrafts(runtime.keyValueStore);
   return drafts.some(({ updatedAt }) => updatedAt > start && updatedAt < end);
 }
 

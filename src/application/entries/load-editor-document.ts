@@ -10,7 +10,7 @@ import type { Entry } from '@/domain/entry';
 import { isProgramLocked } from '@/domain/program';
 import { findEntry } from '@/infrastructure/database/entry-repository';
 import { getCurrentDate, getCurrentTimestamp } from '@/infrastructure/platform/clock';
-import { findDraft, listDrafts } from '@/infrastructure/storage/draft-repository';
+import { findDraft, listReadableDrafts } from '@/infrastructure/storage/draft-repository';
 
 import { findVisibleEntry, type UnavailableEntry } from './find-visible-entry';
 
@@ -54,7 +54,7 @@ async function findProgramDayDraft(
   promptId: string | undefined,
 ): Promise<Draft | null> {
   if (!findProgramPrompt(promptId)) return null;
-  for (const draft of await listDrafts(keyValueStore)) {
+  for (const draft of await listReadableDrafts(keyValueStore)) {
     if (draft.promptId === promptId && !(await findEntry(database, draft.id))) return draft;
   }
   return null;

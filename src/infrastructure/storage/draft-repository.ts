@@ -1,6 +1,7 @@
 import { type Draft, draftSchema } from '@/domain/draft';
 
 import {
+  type KeyValueReader,
   type KeyValueStore,
   listStoredValues,
   readStoredValue,
@@ -14,9 +15,17 @@ export async function findDraft(store: KeyValueStore, id: string): Promise<Draft
 }
 
 /** Returns the most recently changed draft first. */
-export async function listDrafts(store: KeyValueStore): Promise<Draft[]> {
+export async function listDrafts(store: KeyValueReader): Promise<Draft[]> {
   const drafts = await listStoredValues(store, DRAFT_KEY_PREFIX, draftSchema);
   return drafts.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+}
+
+/** Like `listDrafts`, but skips a draft whose read fails, as one over 2 MB does on Android. */
+export function listReadableDrafts(store: KeyValueReader): Promise<Draft[]> {
+  return listDrafts({
+    getAllKeys: () => store.getAllKeys(),
+    getItem: (key) => store.getItem(key).catch(() => null),
+  });
 }
 
 export function writeDraft(store: KeyValueStore, draft: Draft): Promise<void> {

@@ -8,12 +8,14 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
+export type KeyValueReader = Pick<KeyValueStore, 'getItem' | 'getAllKeys'>;
+
 export type StoredValue<Value> =
   { status: 'valid'; value: Value } | { status: 'missing' | 'corrupt'; value: null };
 
 /** Rejects when the read itself fails, so a failure is never mistaken for a missing value. */
 export async function readStoredValue<Value>(
-  store: KeyValueStore,
+  store: KeyValueReader,
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<StoredValue<Value>> {
@@ -32,7 +34,7 @@ export function writeStoredValue(store: KeyValueStore, key: string, value: unkno
 
 /** Reads every value whose key starts with `keyPrefix`. A corrupt value is skipped, not deleted. */
 export async function listStoredValues<Value>(
-  store: KeyValueStore,
+  store: KeyValueReader,
   keyPrefix: string,
   schema: z.ZodType<Value>,
 ): Promise<Value[]> {
