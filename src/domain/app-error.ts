@@ -14,6 +14,7 @@ export type ErrorCode =
   | 'Offline'
   | 'PasscodeRequired'
   | 'PermissionDenied'
+  | 'PhotoUnavailable'
   | 'PremiumRequired'
   | 'QuotaExceeded'
   | 'ReadableCopySelected'

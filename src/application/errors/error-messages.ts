@@ -62,6 +62,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, ErrorMessage> = {
     title: 'Rosemary needs your permission',
     message: 'You can allow it in your phone’s settings.',
   },
+  PhotoUnavailable: {
+    title: 'A photo couldn’t be loaded',
+    message:
+      'It may be in your cloud library and not on this phone, so nothing was added. Connect to the internet and try again, or leave that photo out.',
+  },
   PremiumRequired: {
     title: 'This is part of Premium',
     message: 'Everything you have already kept is safe.',
