@@ -75,6 +75,13 @@ CREATE UNIQUE INDEX one_active_program ON program_progress (status) WHERE status
 
 -- Has a row from the start of a restore until its commit or rollback.
 CREATE TABLE restore_undo_log (json TEXT NOT NULL) STRICT;
+
+-- What must still be deleted outside the database.
+CREATE TABLE pending_deletions (
+  kind TEXT NOT NULL CHECK (kind IN ('media-file', 'stored-value', 'anniversary-reminder')),
+  target TEXT NOT NULL,
+  expected_value TEXT
+) STRICT;
 `;
 
 /** The script at index `n` upgrades `user_version` from `n` to `n + 1`. */
