@@ -5,6 +5,7 @@ import { createDateStore } from '@/application/date/date-store';
 import { eraseStoredData, isErasePending } from '@/application/erase/erase-stored-data';
 import { createLockStore } from '@/application/lock/lock-store';
 import { loadEntitlementStore } from '@/application/plan/entitlement-store';
+import { detectLostSettings } from '@/application/settings/detect-lost-settings';
 import { loadSettingsStore } from '@/application/settings/settings-store';
 import { createPlaybackStore } from '@/application/voice/playback-store';
 import { createRecordingStore } from '@/application/voice/recording-store';
@@ -50,6 +51,7 @@ export async function startRuntime(
     restartApp,
   };
   await recoverInterruptedTasks(runtime);
+  await detectLostSettings(runtime);
   return runtime;
 }
 
