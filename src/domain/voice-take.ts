@@ -18,6 +18,13 @@ export const voiceTakeSchema = z.object({
 
 export type VoiceTake = z.infer<typeof voiceTakeSchema>;
 
+/** Stored while a take is recorded. The take's file is named by `id`, so it can be found again. */
+export const takeReservationSchema = voiceTakeSchema
+  .pick({ id: true, lovedOneId: true, albumId: true })
+  .extend({ reservedAt: timestampSchema });
+
+export type TakeReservation = z.infer<typeof takeReservationSchema>;
+
 /** Rounds down, as the timer does, and caps the result: a stop can overshoot the limit. */
 export function getTakeDurationSec(durationMs: number): number {
   return Math.min(Math.floor(durationMs / 1_000), MAX_RECORDING_SEC);

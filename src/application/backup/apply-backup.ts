@@ -1,3 +1,4 @@
+import { runPendingDeletions } from '@/application/recovery/pending-deletions';
 import { syncNotifications } from '@/application/reminder/reminder-operations';
 import type { Runtime } from '@/application/runtime/runtime';
 import { updateSettings } from '@/application/settings/settings';
@@ -68,6 +69,8 @@ export async function applyBackup(
 ): Promise<void> {
   const { clock, database, fileSystem, keyValueStore } = runtime;
   await rollBackRestore(runtime);
+  // Left pending, a deletion would remove the draft or take that this restore brings back.
+  await runPendingDeletions(runtime);
   const comparison = await compareBackup(runtime, backup);
   const { plan, mediaPaths, localPreferences } = comparison;
   const hasPreferences = Object.keys(plan.preferences).length > 0;

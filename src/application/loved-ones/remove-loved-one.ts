@@ -1,7 +1,15 @@
-import { deleteAnniversaryReminder } from '@/application/anniversary/anniversary-operations';
-import { purgeDeletedContent } from '@/application/memories/purge-deleted-content';
+import {
+  purgeDeletedContent,
+  scheduleFileDeletions,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
+import { syncNotifications } from '@/application/reminder/reminder-operations';
 import type { Runtime } from '@/application/runtime/runtime';
-import { discardUnsavedTakes, listUnsavedTakes } from '@/application/voice/unsaved-takes';
+import {
+  listUnsavedTakes,
+  removeUnwrittenTakes,
+  scheduleTakeDeletions,
+} from '@/application/voice/unsaved-takes';
 import type { LovedOne } from '@/domain/loved-one';
 import { listAlbumSummaries } from '@/infrastructure/database/album-repository';
 import { deleteLovedOne, findLovedOne } from '@/infrastructure/database/loved-one-repository';
@@ -10,8 +18,9 @@ import {
   listMemoryFilePaths,
   type MemoryCounts,
 } from '@/infrastructure/database/memory-item-repository';
+import { insertPendingDeletions } from '@/infrastructure/database/pending-deletion-repository';
 import {
-  deleteMemoryDrafts,
+  getMemoryDraftKey,
   listMemoryDrafts,
 } from '@/infrastructure/storage/memory-draft-repository';
 
@@ -43,17 +52,21 @@ export async function readPageContents(
 
 /** Deletes the page with its albums, memories and unsaved work. Journal entries are unlinked. */
 export async function removeLovedOne(runtime: Runtime, id: string): Promise<void> {
-  const mediaPaths = await runtime.database.runTransaction(async (transaction) => {
+  const drafts = await listMemoryDrafts(runtime.keyValueStore, id);
+  const takes = await listUnsavedTakes(runtime, id);
+  await runtime.database.runTransaction(async (transaction) => {
     const lovedOne = await findLovedOne(transaction, id);
     const memoryPaths = await listMemoryFilePaths(transaction, id);
     await deleteLovedOne(transaction, id);
-    return [lovedOne?.coverPhotoPath ?? null, ...memoryPaths];
+    await scheduleFileDeletions(transaction, [lovedOne?.coverPhotoPath ?? null, ...memoryPaths]);
+    await scheduleTakeDeletions(runtime, transaction, takes);
+    for (const draft of drafts) {
+      await scheduleValueDeletion(runtime, transaction, getMemoryDraftKey(draft));
+    }
+    await insertPendingDeletions(transaction, [{ kind: 'anniversary-reminder', target: id }]);
   });
-  // The removal is committed, so a failed cleanup must not report it as failed.
-  await Promise.allSettled([
-    purgeDeletedContent(runtime, mediaPaths),
-    deleteMemoryDrafts(runtime.keyValueStore, id),
-    discardUnsavedTakes(runtime, id),
-    deleteAnniversaryReminder(runtime, id),
-  ]);
+  removeUnwrittenTakes(runtime, takes);
+  await purgeDeletedContent(runtime);
+  // The removal is committed, and the next return to the foreground repeats a failed sync.
+  await syncNotifications(runtime).catch(() => undefined);
 }

@@ -1,4 +1,9 @@
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
+import {
+  purgeDeletedContent,
+  scheduleFileDeletions,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
 import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
 import { getAudioMimeType } from '@/domain/audio-format';
@@ -12,9 +17,8 @@ import {
 } from '@/infrastructure/database/memory-item-repository';
 import { getFileExtension } from '@/infrastructure/files/file-uri';
 import { getMediaFileUri } from '@/infrastructure/files/media-files';
-import { deleteMemoryDraft } from '@/infrastructure/storage/memory-draft-repository';
+import { getMemoryDraftKey } from '@/infrastructure/storage/memory-draft-repository';
 
-import { purgeDeletedContent } from './purge-deleted-content';
 import { resolveMemoryLocation } from './resolve-memory-location';
 
 type MemoryChanges = Pick<MemoryItem, 'id'> & Partial<Pick<MemoryItem, 'albumId' | 'caption'>>;
@@ -32,10 +36,12 @@ export async function editMemory(runtime: Runtime, changes: MemoryChanges): Prom
 }
 
 export async function deleteMemory(runtime: Runtime, item: MemoryItem): Promise<void> {
-  // The draft goes first: left behind, it would keep the text of a deleted memory.
-  if (item.kind === 'text') await deleteMemoryDraft(runtime.keyValueStore, item);
-  await deleteMemoryItem(runtime.database, item.id);
-  await purgeDeletedContent(runtime, [item.filePath]);
+  await runtime.database.runTransaction(async (transaction) => {
+    await deleteMemoryItem(transaction, item.id);
+    await scheduleFileDeletions(transaction, [item.filePath]);
+    await scheduleValueDeletion(runtime, transaction, getMemoryDraftKey(item));
+  });
+  await purgeDeletedContent(runtime);
 }
 
 /** Opens the share sheet for a photo or a recording. The file name holds no text of the writer's. */

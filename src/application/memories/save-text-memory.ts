@@ -1,4 +1,8 @@
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
+import {
+  runPendingDeletions,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
 import type { Runtime } from '@/application/runtime/runtime';
 import { type MemoryDraft, savableMemoryDraftSchema } from '@/domain/memory-draft';
 import { isFeatureLocked } from '@/domain/plan-access';
@@ -8,7 +12,7 @@ import {
   updateMemoryItem,
 } from '@/infrastructure/database/memory-item-repository';
 import { getCurrentTimestamp } from '@/infrastructure/platform/clock';
-import { deleteMemoryDraft } from '@/infrastructure/storage/memory-draft-repository';
+import { getMemoryDraftKey } from '@/infrastructure/storage/memory-draft-repository';
 
 import { resolveMemoryLocation } from './resolve-memory-location';
 
@@ -18,6 +22,7 @@ export async function saveTextMemory(runtime: Runtime, draft: MemoryDraft): Prom
   const albumId = isFeatureLocked(getCurrentPlanAccess(runtime), 'media') ? null : draft.albumId;
   const createdAt = getCurrentTimestamp(runtime.clock);
   await runtime.database.runTransaction(async (transaction) => {
+    await scheduleValueDeletion(runtime, transaction, getMemoryDraftKey(draft));
     const savedItem = await findMemoryItem(transaction, id);
     if (savedItem) return updateMemoryItem(transaction, { ...savedItem, text, caption });
     const location = await resolveMemoryLocation(transaction, { lovedOneId, albumId });
@@ -34,6 +39,6 @@ export async function saveTextMemory(runtime: Runtime, draft: MemoryDraft): Prom
       },
     ]);
   });
-  // The memory is committed. A draft that remains has its id, so saving it again adds nothing.
-  await deleteMemoryDraft(runtime.keyValueStore, draft).catch(() => undefined);
+  // The memory is committed, and the next launch repeats a failed deletion of its draft.
+  await runPendingDeletions(runtime).catch(() => undefined);
 }

@@ -10,7 +10,6 @@ import type { Timestamp } from '@/domain/local-time';
 import type { MemoryLocation, PhotoTarget } from '@/domain/memory-item';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
 import { insertMemoryItems } from '@/infrastructure/database/memory-item-repository';
-import { moveFileToMedia } from '@/infrastructure/files/media-files';
 import type { PickedPhoto } from '@/infrastructure/photos/photo-library';
 
 /** Android's JPEG encoder ignores a failed write, so a full disk must be detected beforehand. */
@@ -39,8 +38,8 @@ export function assertTargetUnlocked(runtime: Runtime, { isCover }: PhotoTarget)
   if (!isCover) assertFeatureUnlocked(getCurrentPlanAccess(runtime), 'media');
 }
 
-/** Returns the new media path, or null if `photo` cannot be decoded. */
-async function storePhotoFile(
+/** Returns the URI of a temporary file, or null if `photo` cannot be decoded. */
+async function encodePickedPhoto(
   { fileSystem, photoLibrary }: Runtime,
   photo: PickedPhoto,
 ): Promise<string | null> {
@@ -48,20 +47,21 @@ async function storePhotoFile(
   if (freeBytes < REQUIRED_FREE_BYTES) {
     throw new AppError('StorageFull', `freeBytes ${freeBytes} is below ${REQUIRED_FREE_BYTES}`);
   }
-  const encodedUri = await photoLibrary.encodePhoto(photo.uri);
-  return encodedUri === null ? null : moveFileToMedia(fileSystem, encodedUri);
+  return photoLibrary.encodePhoto(photo.uri);
 }
 
-function insertPhotoRow(
-  { database }: Runtime,
+function addPhotoMemory(
+  runtime: Runtime,
   location: MemoryLocation,
-  fields: { filePath: string; createdAt: Timestamp },
+  sourceUri: string,
+  createdAt: Timestamp,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) =>
+  return commitMediaFile(runtime, sourceUri, async (transaction, filePath) =>
     insertMemoryItems(transaction, [
       {
         ...(await resolveMemoryLocation(transaction, location)),
-        ...fields,
+        filePath,
+        createdAt,
         id: randomUUID(),
         kind: 'photo',
         durationSec: null,
@@ -85,18 +85,15 @@ export async function importPhotos(
     for (const [index, photo] of photos.entries()) {
       if (signal?.aborted) break;
       onProgress?.({ completedCount: index, totalCount: photos.length });
-      const filePath = await storePhotoFile(runtime, photo);
-      if (filePath === null) {
+      const encodedUri = await encodePickedPhoto(runtime, photo);
+      if (encodedUri === null) {
         result.unreadableNames.push(photo.name);
         continue;
       }
       // Lists are newest first, so descending timestamps preserve the order of the selection.
       const createdAt = new Date(startMs - index).toISOString();
-      await commitMediaFile(runtime.fileSystem, filePath, () =>
-        target.isCover
-          ? setCoverPhoto(runtime, target.lovedOneId, filePath)
-          : insertPhotoRow(runtime, target, { filePath, createdAt }),
-      );
+      if (target.isCover) await setCoverPhoto(runtime, target.lovedOneId, encodedUri);
+      else await addPhotoMemory(runtime, target, encodedUri, createdAt);
       result.importedCount += 1;
     }
   } catch (error) {

@@ -13,10 +13,10 @@ import { MAX_CAPTION_LENGTH, type MemoryLocation } from '@/domain/memory-item';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
 import type { PickDocumentOptions, PickedDocument } from '@/infrastructure/files/document-picker';
 import { getFileExtension } from '@/infrastructure/files/file-uri';
-import { moveFileToMedia } from '@/infrastructure/files/media-files';
 import { createStagingFileUri } from '@/infrastructure/files/temporary-files';
 
 import { insertVoiceMemory } from './insert-voice-memory';
+import { readDurationSec } from './read-duration';
 
 const PICK_OPTIONS: PickDocumentOptions = {
   // Pickers report a voicemail with a missing or a container extension as one of the other types.
@@ -39,14 +39,6 @@ async function renameByContent({ fileSystem }: Runtime, file: PickedDocument): P
   return renamedUri;
 }
 
-/** Rejects with `UnplayableAudio` if this phone cannot load the file. */
-async function readDurationSec(runtime: Runtime, uri: string): Promise<number | null> {
-  const playback = await runtime.audioPlayer.loadFile(runtime.fileSystem.getLoadableUri(uri));
-  const { durationSec } = playback;
-  playback.release();
-  return durationSec === null ? null : Math.max(1, Math.round(durationSec));
-}
-
 /** Adds a picked file with its bytes unchanged. A failure leaves neither a row nor a file. */
 export async function importAudioFile(
   runtime: Runtime,
@@ -64,12 +56,18 @@ export async function importAudioFile(
     stagedUri = await renameByContent(runtime, file);
     const durationSec = await readDurationSec(runtime, stagedUri);
     const caption = createInitialCaption(file.name);
-    const filePath = await moveFileToMedia(fileSystem, stagedUri);
-    await commitMediaFile(fileSystem, filePath, () =>
-      insertVoiceMemory(runtime, { ...location, id: randomUUID(), filePath, durationSec, caption }),
+    await commitMediaFile(runtime, stagedUri, (transaction, filePath) =>
+      insertVoiceMemory(runtime, transaction, {
+        ...location,
+        id: randomUUID(),
+        filePath,
+        durationSec,
+        caption,
+      }),
     );
     return 'imported';
-  } finally {
+  } catch (error) {
     await fileSystem.deleteFile(stagedUri);
+    throw error;
   }
 }

@@ -5,6 +5,7 @@ import {
   findMemoryItem,
   insertMemoryItems,
 } from '@/infrastructure/database/memory-item-repository';
+import type { SqlExecutor } from '@/infrastructure/database/sql-database';
 import { assertFileExists } from '@/infrastructure/files/file-system';
 import { getMediaFileUri } from '@/infrastructure/files/media-files';
 import { getCurrentTimestamp } from '@/infrastructure/platform/clock';
@@ -13,19 +14,18 @@ type VoiceMemoryFields = Omit<MemoryItem, 'kind' | 'text' | 'createdAt'> & { fil
 
 /** Does nothing if `fields.id` exists. Rejects with `NotFound` if the file is missing. */
 export async function insertVoiceMemory(
-  { clock, database, fileSystem }: Runtime,
+  { clock, fileSystem }: Runtime,
+  transaction: SqlExecutor,
   fields: VoiceMemoryFields,
 ): Promise<void> {
   await assertFileExists(fileSystem, getMediaFileUri(fileSystem, fields.filePath));
-  await database.runTransaction(async (transaction) => {
-    if (await findMemoryItem(transaction, fields.id)) return;
-    const item = memoryItemSchema.parse({
-      ...fields,
-      ...(await resolveMemoryLocation(transaction, fields)),
-      kind: 'voice',
-      text: '',
-      createdAt: getCurrentTimestamp(clock),
-    });
-    await insertMemoryItems(transaction, [item]);
+  if (await findMemoryItem(transaction, fields.id)) return;
+  const item = memoryItemSchema.parse({
+    ...fields,
+    ...(await resolveMemoryLocation(transaction, fields)),
+    kind: 'voice',
+    text: '',
+    createdAt: getCurrentTimestamp(clock),
   });
+  await insertMemoryItems(transaction, [item]);
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
@@ -6,11 +5,16 @@ import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
 import type { MemoryLocation } from '@/domain/memory-item';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
-import { getTakeDurationSec, MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '@/domain/voice-take';
+import {
+  getTakeDurationSec,
+  MAX_RECORDING_SEC,
+  MIN_RECORDING_SEC,
+  type TakeReservation,
+} from '@/domain/voice-take';
 import type { RecordedFile } from '@/infrastructure/audio/audio-recorder';
-import { moveFileToMedia } from '@/infrastructure/files/media-files';
-import { getCurrentTimestamp } from '@/infrastructure/platform/clock';
+import { createMediaPath, moveFileToMedia } from '@/infrastructure/files/media-files';
 
+import { reserveTake } from './take-reservations';
 import { storeUnsavedTake, UNSAVED_TAKES_QUERY_KEY } from './unsaved-takes';
 
 export const LEVEL_HISTORY_LENGTH = 52;
@@ -29,6 +33,8 @@ export function startRecording(runtime: Runtime, location: MemoryLocation): Prom
     if (freeBytes < REQUIRED_FREE_BYTES) {
       throw new AppError('StorageFull', `freeBytes ${freeBytes} is below ${REQUIRED_FREE_BYTES}`);
     }
+    // The next launch deletes a reservation that gets no file.
+    const reservation = await reserveTake(runtime, location);
     const isAppHidden = lockStore.getState().isLocked || AppState.currentState === 'background';
     if (isAppHidden || recordingStore.getState().phase !== 'idle') return;
 
@@ -36,7 +42,7 @@ export function startRecording(runtime: Runtime, location: MemoryLocation): Prom
     recordingStore.setState({ phase: 'starting' });
     try {
       const recording = await audioRecorder.startRecording();
-      recordingStore.setState({ phase: 'recording', session: { recording, location } });
+      recordingStore.setState({ phase: 'recording', session: { recording, reservation } });
     } catch (error) {
       recordingStore.setState({ phase: 'idle' });
       throw error;
@@ -75,9 +81,9 @@ export function pollRecording({ recordingStore }: Runtime): 'limit' | 'aborted' 
 async function storeRecordedFile(
   runtime: Runtime,
   { uri, durationMs }: RecordedFile,
-  location: MemoryLocation,
+  { reservedAt, ...fields }: TakeReservation,
 ): Promise<StopResult> {
-  const { clock, fileSystem } = runtime;
+  const { fileSystem } = runtime;
   const durationSec = getTakeDurationSec(durationMs);
   if (durationSec < MIN_RECORDING_SEC) {
     await fileSystem.deleteFile(uri);
@@ -90,11 +96,10 @@ async function storeRecordedFile(
     );
   }
   await storeUnsavedTake(runtime, {
-    ...location,
-    id: randomUUID(),
-    filePath: await moveFileToMedia(fileSystem, uri),
+    ...fields,
+    filePath: await moveFileToMedia(fileSystem, uri, createMediaPath(uri, fields.id)),
     durationSec,
-    createdAt: getCurrentTimestamp(clock),
+    createdAt: reservedAt,
   });
   return 'kept';
 }
@@ -107,7 +112,7 @@ export function stopRecording(runtime: Runtime): Promise<StopResult> {
     if (!session) return 'not-recording';
     recordingStore.setState({ phase: 'stopping', session: null });
     try {
-      return await storeRecordedFile(runtime, await session.recording.stop(), session.location);
+      return await storeRecordedFile(runtime, await session.recording.stop(), session.reservation);
     } finally {
       // Awaited, so that the recorder never appears idle without its new take.
       await runtime.queryClient.invalidateQueries({ queryKey: [UNSAVED_TAKES_QUERY_KEY] });

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { MemoryLocation } from '@/domain/memory-item';
-import type { VoiceTake } from '@/domain/voice-take';
+import type { TakeReservation, VoiceTake } from '@/domain/voice-take';
 import type { Recording } from '@/infrastructure/audio/audio-recorder';
 import { createTaskQueue, type EnqueueTask } from '@/shared/async/task-queue';
 
@@ -10,11 +9,11 @@ export type RecorderPhase = 'idle' | 'starting' | 'recording' | 'paused' | 'stop
 interface RecordingState {
   phase: RecorderPhase;
   /** Set while `phase` is `recording` or `paused`. */
-  session: { recording: Recording; location: MemoryLocation } | null;
+  session: { recording: Recording; reservation: TakeReservation } | null;
   durationMs: number;
   /** The latest input levels in dBFS, oldest first. */
   levelsDb: number[];
-  /** Takes whose record could not be written. They are offered until the app exits. */
+  /** Takes whose record could not be written. The next launch recovers them. */
   unwrittenTakes: VoiceTake[];
   /** Serializes starts and stops, so a stop during a start applies to that recording. */
   enqueueTask: EnqueueTask;

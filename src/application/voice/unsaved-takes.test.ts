@@ -11,7 +11,7 @@ import {
   refuseMemoryInserts,
 } from '@test/helpers/voice';
 
-import { discardUnsavedTakes, listUnsavedTakes, saveTake } from './unsaved-takes';
+import { discardUnsavedTake, listUnsavedTakes, saveTake } from './unsaved-takes';
 
 function expectOnlyFile({ fileSystem }, take) {
   expect(fileSystem.listFileUris()).toEqual([getMediaFileUri(fileSystem, take.filePath)]);
@@ -92,14 +92,14 @@ describe('saveTake', () => {
   });
 });
 
-describe('discardUnsavedTakes', () => {
-  it('deletes the takes of one loved one only', async () => {
+describe('discardUnsavedTake', () => {
+  it('deletes that take only', async () => {
     const otherLovedOne = createLovedOne();
     const runtime = await createVoiceRuntime({ lovedOnes: [LOVED_ONE, otherLovedOne] });
-    await recordTake(runtime, 5);
+    const take = await recordTake(runtime, 5);
     const otherTake = await recordTake(runtime, 8, { lovedOneId: otherLovedOne.id, albumId: null });
 
-    await discardUnsavedTakes(runtime, LOVED_ONE.id);
+    await discardUnsavedTake(runtime, take);
 
     expect(await listUnsavedTakes(runtime, LOVED_ONE.id)).toEqual([]);
     expect(await listUnsavedTakes(runtime, otherLovedOne.id)).toEqual([otherTake]);
@@ -112,7 +112,7 @@ describe('discardUnsavedTakes', () => {
     await saveTake(runtime, take);
     await writeVoiceTake(runtime.keyValueStore, take);
 
-    await discardUnsavedTakes(runtime, LOVED_ONE.id);
+    await discardUnsavedTake(runtime, take);
 
     expectOnlyFile(runtime, take);
   });

@@ -1,11 +1,15 @@
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
+import {
+  purgeDeletedContent,
+  scheduleFileDeletions,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
 import type { Runtime } from '@/application/runtime/runtime';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
 import type { VoiceTake } from '@/domain/voice-take';
-import { findMemoryItem } from '@/infrastructure/database/memory-item-repository';
-import { deleteMediaFile } from '@/infrastructure/files/media-files';
+import type { SqlExecutor } from '@/infrastructure/database/sql-database';
 import {
-  deleteVoiceTake,
+  getVoiceTakeKey,
   listVoiceTakes,
   writeVoiceTake,
 } from '@/infrastructure/storage/voice-take-repository';
@@ -34,25 +38,56 @@ export async function storeUnsavedTake(runtime: Runtime, take: VoiceTake): Promi
   }
 }
 
-/** Deletes the take's file too, unless the take has become a memory item. */
-export async function discardUnsavedTake(runtime: Runtime, take: VoiceTake): Promise<void> {
-  const savedItem = await findMemoryItem(runtime.database, take.id);
-  await deleteVoiceTake(runtime.keyValueStore, take.id);
-  runtime.recordingStore.setState(({ unwrittenTakes }) => ({
-    unwrittenTakes: unwrittenTakes.filter(({ id }) => id !== take.id),
-  }));
-  if (!savedItem) await deleteMediaFile(runtime.fileSystem, take.filePath);
-}
-
-export async function discardUnsavedTakes(runtime: Runtime, lovedOneId: string): Promise<void> {
-  for (const take of await listUnsavedTakes(runtime, lovedOneId)) {
-    await discardUnsavedTake(runtime, take);
+/** Covers each take's record and file. The file of a take that became a memory item is kept. */
+export async function scheduleTakeDeletions(
+  runtime: Runtime,
+  transaction: SqlExecutor,
+  takes: readonly VoiceTake[],
+): Promise<void> {
+  for (const { id, filePath } of takes) {
+    await scheduleValueDeletion(runtime, transaction, getVoiceTakeKey(id));
+    await scheduleFileDeletions(transaction, [filePath]);
   }
 }
 
-/** Makes `take` a memory item, then discards the loved one's other takes. It is idempotent. */
+/** Call after the deletion of `takes` commits. */
+export function removeUnwrittenTakes(
+  { recordingStore }: Runtime,
+  takes: readonly VoiceTake[],
+): void {
+  const removedIds = new Set(takes.map(({ id }) => id));
+  recordingStore.setState(({ unwrittenTakes }) => ({
+    unwrittenTakes: unwrittenTakes.filter(({ id }) => !removedIds.has(id)),
+  }));
+}
+
+/** Removes `takes` in one transaction, in which `savedTakes` become memory items. */
+async function commitTakes(
+  runtime: Runtime,
+  { takes, savedTakes }: Record<'takes' | 'savedTakes', readonly VoiceTake[]>,
+): Promise<void> {
+  if (savedTakes.length > 0) assertFeatureUnlocked(getCurrentPlanAccess(runtime), 'media');
+  await runtime.database.runTransaction(async (transaction) => {
+    for (const take of savedTakes) {
+      await insertVoiceMemory(runtime, transaction, { ...take, caption: '' });
+    }
+    await scheduleTakeDeletions(runtime, transaction, takes);
+  });
+  removeUnwrittenTakes(runtime, takes);
+  await purgeDeletedContent(runtime);
+}
+
+export function discardUnsavedTake(runtime: Runtime, take: VoiceTake): Promise<void> {
+  return commitTakes(runtime, { takes: [take], savedTakes: [] });
+}
+
+/** Makes `take` a memory item and discards the loved one's other takes. It is idempotent. */
 export async function saveTake(runtime: Runtime, take: VoiceTake): Promise<void> {
-  assertFeatureUnlocked(getCurrentPlanAccess(runtime), 'media');
-  await insertVoiceMemory(runtime, { ...take, caption: '' });
-  await discardUnsavedTakes(runtime, take.lovedOneId);
+  const takes = await listUnsavedTakes(runtime, take.lovedOneId);
+  await commitTakes(runtime, { takes, savedTakes: [take] });
+}
+
+export async function saveAllTakes(runtime: Runtime, lovedOneId: string): Promise<void> {
+  const takes = await listUnsavedTakes(runtime, lovedOneId);
+  await commitTakes(runtime, { takes, savedTakes: takes });
 }

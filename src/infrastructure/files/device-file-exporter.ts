@@ -7,7 +7,7 @@ import { classifyWriteError } from './device-write-error';
 import type { ExportedFile, FileExporter, SaveFileOptions } from './file-exporter';
 import { assertFileExists, type FileSystem } from './file-system';
 import { joinUri } from './file-uri';
-import { createStagingDirectory } from './temporary-files';
+import { getSharedCopyDirectoryUri } from './temporary-files';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
 
@@ -90,7 +90,10 @@ async function stageUnderExportName(
   { uri, name }: ExportedFile,
 ): Promise<string> {
   if (new File(uri).name === name) return uri;
-  const stagedUri = joinUri(await createStagingDirectory(fileSystem), name);
+  const directoryUri = getSharedCopyDirectoryUri(fileSystem, uri);
+  const stagedUri = joinUri(directoryUri, name);
+  await fileSystem.createDirectory(directoryUri);
+  await fileSystem.deleteFile(stagedUri);
   await fileSystem.copyFile(uri, stagedUri);
   return stagedUri;
 }

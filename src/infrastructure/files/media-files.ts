@@ -4,7 +4,7 @@ import { JOURNAL_DIRECTORY, MEDIA_DIRECTORY, mediaPathSchema } from '@/domain/me
 
 import type { FileSystem } from './file-system';
 import { getFileExtension, joinUri } from './file-uri';
-import { createStagingFileUri } from './temporary-files';
+import { getSharedCopyDirectoryUri } from './temporary-files';
 
 export function getJournalDirectoryUri(fileSystem: FileSystem): string {
   return joinUri(fileSystem.documentDirectoryUri, JOURNAL_DIRECTORY);
@@ -20,34 +20,44 @@ export function getLoadableMediaUri(fileSystem: FileSystem, mediaPath: string): 
   return fileSystem.getLoadableUri(getMediaFileUri(fileSystem, mediaPath));
 }
 
-/**
- * Moves a file into the media directory atomically and returns `mediaPath`, by default a new path
- * with the extension of `sourceUri`. A failure leaves the source in place.
- */
+function getMediaDirectoryUri(fileSystem: FileSystem): string {
+  return joinUri(fileSystem.documentDirectoryUri, MEDIA_DIRECTORY);
+}
+
+export function createMediaDirectory(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.createDirectory(getMediaDirectoryUri(fileSystem));
+}
+
+/** Keeps only the extension of `sourceUri`. */
+export function createMediaPath(sourceUri: string, id: string = randomUUID()): string {
+  return `${MEDIA_DIRECTORY}/${id}.${getFileExtension(sourceUri)}`;
+}
+
+/** Returns the path that `createMediaPath` made from `id`, or null if no such file exists. */
+export async function findMediaPath(fileSystem: FileSystem, id: string): Promise<string | null> {
+  const entries = await fileSystem.listDirectory(getMediaDirectoryUri(fileSystem));
+  const entry = entries.find(({ name }) => name.startsWith(`${id}.`));
+  return entry ? `${MEDIA_DIRECTORY}/${entry.name}` : null;
+}
+
+/** Moves atomically and returns `mediaPath`. A failure leaves the source unchanged. */
 export async function moveFileToMedia(
   fileSystem: FileSystem,
   sourceUri: string,
-  mediaPath = `${MEDIA_DIRECTORY}/${randomUUID()}.${getFileExtension(sourceUri)}`,
+  mediaPath = createMediaPath(sourceUri),
 ): Promise<string> {
   const destinationUri = getMediaFileUri(fileSystem, mediaPathSchema.parse(mediaPath));
-  await fileSystem.createDirectory(joinUri(fileSystem.documentDirectoryUri, MEDIA_DIRECTORY));
+  await createMediaDirectory(fileSystem);
   await fileSystem.moveFile(sourceUri, destinationUri);
   return mediaPath;
 }
 
-/** Returns the new media path. The copy is staged, so a crash leaves no partial media file. */
-export async function copyFileToMedia(fileSystem: FileSystem, sourceUri: string): Promise<string> {
-  const stagedUri = await createStagingFileUri(fileSystem, getFileExtension(sourceUri));
-  try {
-    await fileSystem.copyFile(sourceUri, stagedUri);
-    return await moveFileToMedia(fileSystem, stagedUri);
-  } catch (error) {
-    await fileSystem.deleteFile(stagedUri);
-    throw error;
-  }
-}
-
-/** A missing file is not an error. Rejects a path outside the media directory. */
+/**
+ * Deletes the file and the copy that sharing it left. A missing file is not an error. Rejects a
+ * path outside the media directory.
+ */
 export async function deleteMediaFile(fileSystem: FileSystem, mediaPath: string): Promise<void> {
-  await fileSystem.deleteFile(getMediaFileUri(fileSystem, mediaPathSchema.parse(mediaPath)));
+  const uri = getMediaFileUri(fileSystem, mediaPathSchema.parse(mediaPath));
+  await fileSystem.deleteFile(uri);
+  await fileSystem.deleteDirectory(getSharedCopyDirectoryUri(fileSystem, uri));
 }

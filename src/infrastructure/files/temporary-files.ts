@@ -27,6 +27,12 @@ export async function createStagingDirectory(fileSystem: FileSystem): Promise<st
   return uri;
 }
 
+/** Returns the staging directory for the renamed copy of `sourceUri` that a share sheet reads. */
+export function getSharedCopyDirectoryUri(fileSystem: FileSystem, sourceUri: string): string {
+  const sourceName = sourceUri.slice(sourceUri.lastIndexOf('/') + 1);
+  return joinUri(fileSystem.cacheDirectoryUri, `${STAGING_DIRECTORY}/shared-${sourceName}`);
+}
+
 /** Never rejects: the next launch repeats a deletion that fails. */
 export async function discardStagingDirectory(fileSystem: FileSystem, uri: string): Promise<void> {
   await fileSystem.deleteDirectory(uri).catch(() => undefined);

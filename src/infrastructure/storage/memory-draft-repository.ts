@@ -13,7 +13,7 @@ function getKeyPrefix(lovedOneId: string): string {
   return `memory-draft:${lovedOneId}:`;
 }
 
-function getKey({ lovedOneId, id }: DraftIdentity): string {
+export function getMemoryDraftKey({ lovedOneId, id }: DraftIdentity): string {
   return getKeyPrefix(lovedOneId) + id;
 }
 
@@ -21,7 +21,7 @@ export async function findMemoryDraft(
   store: KeyValueStore,
   identity: DraftIdentity,
 ): Promise<MemoryDraft | null> {
-  return (await readStoredValue(store, getKey(identity), memoryDraftSchema)).value;
+  return (await readStoredValue(store, getMemoryDraftKey(identity), memoryDraftSchema)).value;
 }
 
 export function listMemoryDrafts(store: KeyValueStore, lovedOneId: string): Promise<MemoryDraft[]> {
@@ -29,14 +29,9 @@ export function listMemoryDrafts(store: KeyValueStore, lovedOneId: string): Prom
 }
 
 export function writeMemoryDraft(store: KeyValueStore, draft: MemoryDraft): Promise<void> {
-  return writeStoredValue(store, getKey(draft), draft);
+  return writeStoredValue(store, getMemoryDraftKey(draft), draft);
 }
 
 export function deleteMemoryDraft(store: KeyValueStore, identity: DraftIdentity): Promise<void> {
-  return store.removeItem(getKey(identity));
-}
-
-export async function deleteMemoryDrafts(store: KeyValueStore, lovedOneId: string): Promise<void> {
-  const drafts = await listMemoryDrafts(store, lovedOneId);
-  await Promise.all(drafts.map((draft) => deleteMemoryDraft(store, draft)));
+  return store.removeItem(getMemoryDraftKey(identity));
 }
