@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { readSettings } from '@/infrastructure/storage/settings-repository';
 import {
   chooseBackupFile,
   pauseMethod,
@@ -48,6 +49,15 @@ it('says so when there is nothing to add', async () => {
   await renderPreview({ entries }, { entries });
 
   expect(screen.getByText('It’s all here already')).toBeVisible();
+});
+
+it('restores a backup whose only addition is a setting', async () => {
+  const settings = { hiddenPromptIds: ['loss-001'] };
+  const { keyValueStore } = await renderPreview({ entries, settings }, { entries });
+
+  await pressButton('Restore this backup');
+
+  expect((await readSettings(keyValueStore)).value).toMatchObject(settings);
 });
 
 it('deletes the decrypted files when the writer goes back', async () => {

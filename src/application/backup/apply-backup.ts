@@ -3,7 +3,7 @@ import { syncNotifications } from '@/application/reminder/reminder-operations';
 import type { Runtime } from '@/application/runtime/runtime';
 import { updateSettings } from '@/application/settings/settings';
 import { ENTRIES_PER_FILE, getMediaFileName } from '@/domain/backup/backup-format';
-import type { RestorePlan } from '@/domain/backup/restore-plan';
+import { hasPreferenceChanges, type RestorePlan } from '@/domain/backup/restore-plan';
 import { insertAlbums } from '@/infrastructure/database/album-repository';
 import { insertEntries } from '@/infrastructure/database/entry-repository';
 import { insertLovedOnes } from '@/infrastructure/database/loved-one-repository';
@@ -73,7 +73,7 @@ export async function applyBackup(
   await runPendingDeletions(runtime);
   const comparison = await compareBackup(runtime, backup);
   const { plan, mediaPaths, localPreferences } = comparison;
-  const hasPreferences = Object.keys(plan.preferences).length > 0;
+  const hasPreferences = hasPreferenceChanges(plan);
   const previousPreferences = hasPreferences ? localPreferences : null;
 
   await insertUndoLog(database, { ...plan, mediaPaths, previousPreferences });

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Runtime } from '@/application/runtime/runtime';
 import { getMediaPath } from '@/domain/backup/backup-format';
 import { countRecords, hasRecords, type Preferences } from '@/domain/backup/journal-records';
-import { planRestore, type RestorePlan } from '@/domain/backup/restore-plan';
+import { hasPreferenceChanges, planRestore, type RestorePlan } from '@/domain/backup/restore-plan';
 
 import type { OpenedBackup } from './open-backup';
 import { findMediaFiles, readJournalRecords } from './read-journal-records';
@@ -38,5 +38,5 @@ export async function compareBackup(
 }
 
 export function hasAdditions({ plan, mediaPaths }: BackupComparison): boolean {
-  return hasRecords(countRecords(plan)) || mediaPaths.length > 0;
+  return hasRecords(countRecords(plan)) || mediaPaths.length > 0 || hasPreferenceChanges(plan);
 }

@@ -116,6 +116,7 @@ describe('planRestore', () => {
 
   it.each([
     ['hiddenPromptIds', 'loss-001', 'loss-002'],
+    ['excludedPromptTags', 'loss', 'celebrate'],
     ['anniversaryReminders', { lovedOneId: 'first' }, { lovedOneId: 'second' }],
   ])('adds the missing elements of %s', (key, localElement, missingElement) => {
     const plan = createPlan(

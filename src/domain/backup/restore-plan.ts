@@ -79,18 +79,23 @@ function selectChangedPreferences(values: Preferences, base: Preferences): Parti
   return Object.fromEntries(changedKeys.map((key) => [key, values[key]]));
 }
 
-/** A preference counts as missing while the phone has its default. Two lists merge by element. */
+/** A preference counts as missing while the phone has its default. Lists merge by element. */
 function planPreferences(local: Preferences, backup: Preferences): Partial<Preferences> {
   const merged: Preferences = {
     ...backup,
     ...selectChangedPreferences(local, DEFAULT_SETTINGS),
     hiddenPromptIds: [...new Set([...local.hiddenPromptIds, ...backup.hiddenPromptIds])],
+    excludedPromptTags: [...new Set([...local.excludedPromptTags, ...backup.excludedPromptTags])],
     anniversaryReminders: [
       ...local.anniversaryReminders,
       ...selectMissing(backup.anniversaryReminders, local.anniversaryReminders, 'lovedOneId'),
     ],
   };
   return selectChangedPreferences(merged, local);
+}
+
+export function hasPreferenceChanges({ preferences }: RestorePlan): boolean {
+  return Object.keys(preferences).length > 0;
 }
 
 export function planRestore(

@@ -16,7 +16,7 @@ import { Section } from '@/shared/components/section';
 import { Text } from '@/shared/components/text';
 import { formatDate } from '@/shared/format/date-format';
 
-import { RecordCountGrid } from './record-count-grid';
+import { listCountedKinds } from './record-kinds';
 
 function openRestore(): void {
   router.navigate('/backup/restore');
@@ -81,7 +81,11 @@ export function BackupScreen(): ReactNode {
         />
       </RowGroup>
       <Section title="On this phone">
-        <RecordCountGrid counts={counts} />
+        <RowGroup>
+          {listCountedKinds(counts).map(({ key, icon, label }) => (
+            <ListRow key={key} icon={icon} label={label} />
+          ))}
+        </RowGroup>
       </Section>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { RecordCounts } from '@/domain/backup/journal-records';
+import { formatCount } from '@/domain/text';
 import type { IconName } from '@/shared/theme/icons';
 
 interface RecordKind {
@@ -21,8 +22,9 @@ const RECORD_KINDS: readonly RecordKind[] = [
 ];
 
 /** Lists the kinds whose count is not zero, in display order. */
-export function listCountedKinds(counts: RecordCounts): (RecordKind & { count: number })[] {
-  return RECORD_KINDS.map((kind) => ({ ...kind, count: counts[kind.key] })).filter(
-    ({ count }) => count > 0,
-  );
+export function listCountedKinds(counts: RecordCounts): (RecordKind & { label: string })[] {
+  return RECORD_KINDS.filter(({ key }) => counts[key] > 0).map((kind) => ({
+    ...kind,
+    label: formatCount(counts[kind.key], kind.singular, kind.plural),
+  }));
 }

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { hasAdditions } from '@/application/backup/compare-backup';
 import { useRuntime } from '@/application/runtime/runtime';
 import { countRecords } from '@/domain/backup/journal-records';
+import { hasPreferenceChanges } from '@/domain/backup/restore-plan';
 import { convertToLocalDateTime } from '@/domain/local-time';
-import { formatCount, formatNumber } from '@/domain/text';
+import { formatNumber } from '@/domain/text';
 import { listCountedKinds } from '@/features/backup/record-kinds';
 import { StepIntro } from '@/features/backup/step-intro';
 import { Button } from '@/shared/components/button';
@@ -69,10 +70,13 @@ export function ConfirmRestorePage({
           <ListRow
             key={kind.key}
             icon={kind.icon}
-            label={formatCount(kind.count, kind.singular, kind.plural)}
+            label={kind.label}
             value={addedCounts && formatAddedCount(addedCounts[kind.key])}
           />
         ))}
+        {hasPreferenceChanges(comparison.plan) && (
+          <ListRow icon="settings" label="Your settings" value={addedCounts && 'Some to add'} />
+        )}
       </RowGroup>
     </Screen>
   );

@@ -39,8 +39,10 @@ export function EnterPasswordPage({
   const submitForm = handleSubmit(({ password }) => onSubmit(password));
 
   useEffect(() => {
+    if (!isPasswordWrong) return;
     const { title, message } = ERROR_MESSAGES.WrongPassword;
-    if (isPasswordWrong) setError('password', { message: `${title}. ${message}` });
+    // Focus scrolls the error into view on a small screen.
+    setError('password', { message: `${title}. ${message}` }, { shouldFocus: true });
   }, [isPasswordWrong, setError]);
 
   return (
