@@ -5,15 +5,15 @@ import { commitMediaFile } from '@/application/memories/commit-media-file';
 import { resolveMemoryLocation } from '@/application/memories/resolve-memory-location';
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import type { Runtime } from '@/application/runtime/runtime';
-import { AppError } from '@/domain/app-error';
 import type { Timestamp } from '@/domain/local-time';
 import type { MemoryLocation, PhotoTarget } from '@/domain/memory-item';
 import { assertFeatureUnlocked } from '@/domain/plan-access';
 import { insertMemoryItems } from '@/infrastructure/database/memory-item-repository';
+import { assertFreeSpace } from '@/infrastructure/files/file-system';
 import type { PickedPhoto } from '@/infrastructure/photos/photo-library';
 
 /** Android's JPEG encoder ignores a failed write, so a full disk must be detected beforehand. */
-const REQUIRED_FREE_BYTES = 32 * 1024 * 1024;
+const REQUIRED_FREE_BYTES = 22 * 1024 * 1024;
 
 export interface PhotoImportProgress {
   completedCount: number;
@@ -36,18 +36,6 @@ export interface PhotoImportResult {
 
 export function assertTargetUnlocked(runtime: Runtime, { isCover }: PhotoTarget): void {
   if (!isCover) assertFeatureUnlocked(getCurrentPlanAccess(runtime), 'media');
-}
-
-/** Returns the URI of a temporary file, or null if `photo` cannot be decoded. */
-async function encodePickedPhoto(
-  { fileSystem, photoLibrary }: Runtime,
-  photo: PickedPhoto,
-): Promise<string | null> {
-  const freeBytes = await fileSystem.getFreeBytes();
-  if (freeBytes < REQUIRED_FREE_BYTES) {
-    throw new AppError('StorageFull', `freeBytes ${freeBytes} is below ${REQUIRED_FREE_BYTES}`);
-  }
-  return photoLibrary.encodePhoto(photo.uri);
 }
 
 function addPhotoMemory(
@@ -85,7 +73,8 @@ export async function importPhotos(
     for (const [index, photo] of photos.entries()) {
       if (signal?.aborted) break;
       onProgress?.({ completedCount: index, totalCount: photos.length });
-      const encodedUri = await encodePickedPhoto(runtime, photo);
+      await assertFreeSpace(runtime.fileSystem, REQUIRED_FREE_BYTES);
+      const encodedUri = await runtime.photoLibrary.encodePhoto(photo.uri);
       if (encodedUri === null) {
         result.unreadableNames.push(photo.name);
         continue;

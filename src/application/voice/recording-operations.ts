@@ -12,6 +12,7 @@ import {
   type TakeReservation,
 } from '@/domain/voice-take';
 import type { RecordedFile } from '@/infrastructure/audio/audio-recorder';
+import { assertFreeSpace } from '@/infrastructure/files/file-system';
 import { createMediaPath, moveFileToMedia } from '@/infrastructure/files/media-files';
 
 import { reserveTake } from './take-reservations';
@@ -19,8 +20,8 @@ import { storeUnsavedTake, UNSAVED_TAKES_QUERY_KEY } from './unsaved-takes';
 
 export const LEVEL_HISTORY_LENGTH = 52;
 
-/** A five-minute take is about 5 MB, and writes fail before free space reaches zero. */
-const REQUIRED_FREE_BYTES = 20 * 1024 * 1024;
+/** A five-minute take is about 5 MB. */
+const REQUIRED_FREE_BYTES = 10 * 1024 * 1024;
 
 export type StopResult = 'kept' | 'too-short' | 'not-recording';
 
@@ -29,10 +30,7 @@ export function startRecording(runtime: Runtime, location: MemoryLocation): Prom
   const { audioRecorder, fileSystem, lockStore, playbackStore, recordingStore } = runtime;
   return recordingStore.getState().enqueueTask(async () => {
     assertFeatureUnlocked(getCurrentPlanAccess(runtime), 'media');
-    const freeBytes = await fileSystem.getFreeBytes();
-    if (freeBytes < REQUIRED_FREE_BYTES) {
-      throw new AppError('StorageFull', `freeBytes ${freeBytes} is below ${REQUIRED_FREE_BYTES}`);
-    }
+    await assertFreeSpace(fileSystem, REQUIRED_FREE_BYTES);
     // The next launch deletes a reservation that gets no file.
     const reservation = await reserveTake(runtime, location);
     const isAppHidden = lockStore.getState().isLocked || AppState.currentState === 'background';

@@ -10,6 +10,8 @@ import {
 } from '@test/mocks/expo-file-system.mock';
 
 import { createDeviceFileExporter } from './device-file-exporter';
+import { createDeviceFileSystem } from './device-file-system';
+import { deleteMediaFile, getMediaFileUri, moveFileToMedia } from './media-files';
 
 jest.mock('expo-file-system', () =>
   jest.requireActual('@test/mocks/expo-file-system.mock').loadExpoFileSystem(),
@@ -41,6 +43,32 @@ describe('shareFile', () => {
     expect(sharedUri).toMatch(/\/staging\/[^/]+\/Summary\.pdf$/);
     expect(options).toEqual({ mimeType: 'application/pdf' });
     expect([...disk.files.keys()]).toEqual([FILE.uri, sharedUri]);
+  });
+
+  it('keeps one copy of a file that is shared twice', async () => {
+    await exporter.shareFile(FILE);
+    await exporter.shareFile(FILE);
+
+    expect(disk.files.size).toBe(2);
+  });
+
+  it('leaves no copy of a media file that is then deleted', async () => {
+    const fileSystem = createDeviceFileSystem();
+    const mediaPath = await moveFileToMedia(fileSystem, FILE.uri);
+    await exporter.shareFile({ ...FILE, uri: getMediaFileUri(fileSystem, mediaPath) });
+
+    await deleteMediaFile(fileSystem, mediaPath);
+
+    expect([...disk.files.keys()]).toEqual([]);
+  });
+
+  it('makes no copy of a file whose export name has a space', async () => {
+    const uri = `${CACHE_URI}/Rosemary%20backup.zip`;
+    disk.files.set(uri, CONTENT);
+
+    await exporter.shareFile({ ...FILE, uri, name: 'Rosemary backup.zip' });
+
+    expect(shareAsync).toHaveBeenCalledWith(uri, expect.anything());
   });
 
   it('makes no copy of a file that already has the export name', async () => {
