@@ -4,7 +4,6 @@ import { listMediaPaths } from '@/domain/backup/journal-records';
 import { deleteUndoLog, findUndoLog } from '@/infrastructure/database/restore-undo-log-repository';
 import { truncateWriteAheadLog } from '@/infrastructure/database/sql-statements';
 import { deleteMediaFile } from '@/infrastructure/files/media-files';
-import { deleteStagedFiles } from '@/infrastructure/files/temporary-files';
 import { deleteUnchangedRecords } from '@/infrastructure/storage/unsaved-records-repository';
 
 import { readJournalRecords } from './read-journal-records';
@@ -24,12 +23,4 @@ export async function rollBackRestore(runtime: Runtime): Promise<void> {
   if (undoLog.previousPreferences) await updateSettings(runtime, undoLog.previousPreferences);
   await deleteUndoLog(database);
   await truncateWriteAheadLog(database);
-}
-
-/**
- * Cleans up at launch after a process that was killed during a backup or a restore. A failure must
- * not keep the journal from opening, and the next launch tries again.
- */
-export async function recoverInterruptedTasks(runtime: Runtime): Promise<void> {
-  await Promise.allSettled([deleteStagedFiles(runtime.fileSystem), rollBackRestore(runtime)]);
 }

@@ -1,14 +1,15 @@
+import {
+  purgeDeletedContent,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
 import type { Runtime } from '@/application/runtime/runtime';
 import { deleteEntry } from '@/infrastructure/database/entry-repository';
-import { truncateWriteAheadLog } from '@/infrastructure/database/sql-statements';
-import { deleteDraft } from '@/infrastructure/storage/draft-repository';
+import { getDraftKey } from '@/infrastructure/storage/draft-repository';
 
-export async function deleteJournalEntry(
-  { database, keyValueStore }: Runtime,
-  id: string,
-): Promise<void> {
-  // The draft goes first: left behind, it would keep the text of a deleted entry.
-  await deleteDraft(keyValueStore, id);
-  await deleteEntry(database, id);
-  await truncateWriteAheadLog(database);
+export async function deleteJournalEntry(runtime: Runtime, id: string): Promise<void> {
+  await runtime.database.runTransaction(async (transaction) => {
+    await deleteEntry(transaction, id);
+    await scheduleValueDeletion(runtime, transaction, getDraftKey(id));
+  });
+  await purgeDeletedContent(runtime);
 }

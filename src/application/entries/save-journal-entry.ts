@@ -1,6 +1,10 @@
 import { writeMoodScore } from '@/application/mood/mood-operations';
 import { getCurrentPlanAccess } from '@/application/plan/plan-access';
 import { recordProgramAnswer } from '@/application/programs/program-operations';
+import {
+  runPendingDeletions,
+  scheduleValueDeletion,
+} from '@/application/recovery/pending-deletions';
 import type { Runtime } from '@/application/runtime/runtime';
 import { AppError } from '@/domain/app-error';
 import { type Draft, resolveMoodScore } from '@/domain/draft';
@@ -12,7 +16,7 @@ import { findLovedOne } from '@/infrastructure/database/loved-one-repository';
 import { findMoodLog } from '@/infrastructure/database/mood-log-repository';
 import type { SqlExecutor } from '@/infrastructure/database/sql-database';
 import { getCurrentDate, getCurrentTimestamp } from '@/infrastructure/platform/clock';
-import { deleteDraft } from '@/infrastructure/storage/draft-repository';
+import { getDraftKey } from '@/infrastructure/storage/draft-repository';
 
 import { countEntriesInMonth } from './count-entries-in-month';
 
@@ -59,7 +63,8 @@ export async function saveJournalEntry(runtime: Runtime, draft: Draft): Promise<
       await insertEntries(transaction, [entry]);
       await recordProgramAnswer(runtime, transaction, entry.promptId);
     }
+    await scheduleValueDeletion(runtime, transaction, getDraftKey(draft.id));
   });
-  // The entry is committed. A draft that remains has its id, so saving it again adds nothing.
-  await deleteDraft(runtime.keyValueStore, draft.id).catch(() => undefined);
+  // The entry is committed, and the next launch repeats a failed deletion of its draft.
+  await runPendingDeletions(runtime).catch(() => undefined);
 }

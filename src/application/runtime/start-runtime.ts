@@ -1,10 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { recoverInterruptedTasks } from '@/application/backup/roll-back-restore';
 import { createDateStore } from '@/application/date/date-store';
 import { eraseStoredData, isErasePending } from '@/application/erase/erase-stored-data';
 import { createLockStore } from '@/application/lock/lock-store';
 import { loadEntitlementStore } from '@/application/plan/entitlement-store';
+import { recoverInterruptedTasks } from '@/application/recovery/recover-interrupted-tasks';
 import { detectLostSettings } from '@/application/settings/detect-lost-settings';
 import { loadSettingsStore } from '@/application/settings/settings-store';
 import { createPlaybackStore } from '@/application/voice/playback-store';

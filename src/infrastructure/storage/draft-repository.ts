@@ -10,8 +10,12 @@ import {
 
 const DRAFT_KEY_PREFIX = 'draft:';
 
+export function getDraftKey(id: string): string {
+  return DRAFT_KEY_PREFIX + id;
+}
+
 export async function findDraft(store: KeyValueStore, id: string): Promise<Draft | null> {
-  return (await readStoredValue(store, DRAFT_KEY_PREFIX + id, draftSchema)).value;
+  return (await readStoredValue(store, getDraftKey(id), draftSchema)).value;
 }
 
 /** Returns the most recently changed draft first. */
@@ -29,9 +33,9 @@ export function listReadableDrafts(store: KeyValueReader): Promise<Draft[]> {
 }
 
 export function writeDraft(store: KeyValueStore, draft: Draft): Promise<void> {
-  return writeStoredValue(store, DRAFT_KEY_PREFIX + draft.id, draft);
+  return writeStoredValue(store, getDraftKey(draft.id), draft);
 }
 
 export function deleteDraft(store: KeyValueStore, id: string): Promise<void> {
-  return store.removeItem(DRAFT_KEY_PREFIX + id);
+  return store.removeItem(getDraftKey(id));
 }

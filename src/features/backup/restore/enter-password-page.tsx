@@ -39,10 +39,8 @@ export function EnterPasswordPage({
   const submitForm = handleSubmit(({ password }) => onSubmit(password));
 
   useEffect(() => {
-    if (!isPasswordWrong) return;
     const { title, message } = ERROR_MESSAGES.WrongPassword;
-    // Focus scrolls the error into view on a small screen.
-    setError('password', { message: `${title}. ${message}` }, { shouldFocus: true });
+    if (isPasswordWrong) setError('password', { message: `${title}. ${message}` });
   }, [isPasswordWrong, setError]);
 
   return (
