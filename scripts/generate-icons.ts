@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 
-import { SPRIG_BLOSSOMS, SPRIG_HEIGHT, SPRIG_PATHS } from '@/shared/illustrations/sprig-paths';
+import { SPRIG_HEIGHT } from '@/shared/illustrations/sprig-paths';
+import { createSprigSvg } from '@/shared/illustrations/sprig-svg';
 import { COLORS } from '@/shared/theme/colors';
 
 import playwrightConfig from '../playwright.config';
@@ -39,17 +40,13 @@ function createSvg({
   blossomColor,
   backgroundColor = 'none',
 }: IconImage): string {
-  const blossoms = SPRIG_BLOSSOMS.map(
-    ({ x, y }) => `<circle cx="${x}" cy="${y}" r="3.6" fill="${blossomColor}"/>`,
-  );
+  // The thicker stem and larger blossoms stay visible at an icon's size.
+  const sprigSvg = createSprigSvg({ leafColor, blossomColor, blossomRadius: 3.6, stemWidth: 3 });
   return `<svg viewBox="0 0 1 1" style="position: fixed; inset: 0">
     <rect width="1" height="1" fill="${backgroundColor}"/>
-    <g fill="${leafColor}" transform="translate(0.5 0.5) rotate(16) scale(${scale / SPRIG_HEIGHT})
+    <g transform="translate(0.5 0.5) rotate(16) scale(${scale / SPRIG_HEIGHT})
       translate(${-SPRIG_CENTER.x} ${-SPRIG_CENTER.y})">
-      <path d="${SPRIG_PATHS.backLeaves}" opacity="0.7"/>
-      <path d="${SPRIG_PATHS.frontLeaves}"/>
-      <path d="${SPRIG_PATHS.stem}" fill="none" stroke="${leafColor}" stroke-width="3" stroke-linecap="round"/>
-      ${blossoms.join('')}
+      ${sprigSvg}
     </g>
   </svg>`;
 }

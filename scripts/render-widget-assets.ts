@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { createSprigSvg } from '@/infrastructure/widget/sprig-svg';
+import { createWatermarkSvg } from '@/shared/illustrations/sprig-svg';
 import { type ColorName, COLORS } from '@/shared/theme/colors';
 import { RADIUS, SPACING } from '@/shared/theme/metrics';
 
@@ -53,7 +53,7 @@ const PREVIEW_HTML = `<!doctype html><style>
     background: ${highlight} }
   h1 { margin: 0; font: 12px/16px DMMono; letter-spacing: 1.3px; color: ${onHeroMuted} }
   p { margin: ${SPACING.md}px 0 0; font: 24px/30px Newsreader; color: ${onHero} }
-</style><main>${createSprigSvg(onHero)}<div></div><h1>ROSEMARY</h1><p>${PREVIEW_TEXT}</p></main>`;
+</style><main>${createWatermarkSvg(onHero)}<div></div><h1>ROSEMARY</h1><p>${PREVIEW_TEXT}</p></main>`;
 
 async function renderPreviewImage(): Promise<void> {
   const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
@@ -67,5 +67,5 @@ async function renderPreviewImage(): Promise<void> {
 }
 
 CATALOG_COLOR_NAMES.forEach(writeColorSet);
-writeFileSync(`${CATALOG_DIRECTORY}/sprig.imageset/sprig.svg`, createSprigSvg(onHero));
+writeFileSync(`${CATALOG_DIRECTORY}/sprig.imageset/sprig.svg`, createWatermarkSvg(onHero));
 void renderPreviewImage();

@@ -6,7 +6,7 @@ const CHARACTER_REFERENCES: Record<string, string> = {
   "'": '&#39;',
 };
 
-/** Markup that is inserted unescaped. Create it only with `html` or `css`. */
+/** Markup that is inserted unescaped. Text from the writer enters it only through `html`. */
 export interface Html {
   readonly markup: string;
 }

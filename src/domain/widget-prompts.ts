@@ -9,7 +9,7 @@ export const datedPromptSchema = z.object({ date: calendarDateSchema, text: z.st
 
 export type DatedPrompt = z.infer<typeof datedPromptSchema>;
 
-export interface WidgetPrompts {
+interface WidgetPrompts {
   /** The text for the date of the last write, or `null` before the first write. */
   prompt: string | null;
   upcomingPrompts: readonly DatedPrompt[];

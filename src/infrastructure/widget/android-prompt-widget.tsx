@@ -13,10 +13,9 @@ import {
 } from 'react-native-android-widget';
 
 import { SPRIG_HEIGHT, SPRIG_WIDTH } from '@/shared/illustrations/sprig-paths';
+import { createWatermarkSvg } from '@/shared/illustrations/sprig-svg';
 import { type ColorName, COLORS, type ColorScheme } from '@/shared/theme/colors';
 import { RADIUS, SPACING } from '@/shared/theme/metrics';
-
-import { createSprigSvg } from './sprig-svg';
 
 const FALLBACK_TEXT = 'Open Rosemary for today’s prompt.';
 const TODAY_URL = 'rosemary:///';
@@ -49,7 +48,7 @@ function PromptWidget({ text, height, colorScheme }: PromptWidgetProps): JSX.Ele
     >
       <FlexWidget style={{ ...FULL_SIZE, alignItems: 'flex-end', justifyContent: 'flex-end' }}>
         <SvgWidget
-          svg={createSprigSvg(getColor('onHero'))}
+          svg={createWatermarkSvg(getColor('onHero'))}
           style={{
             width: Math.round((sprigHeight * SPRIG_WIDTH) / SPRIG_HEIGHT),
             height: sprigHeight,

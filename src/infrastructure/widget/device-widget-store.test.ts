@@ -177,6 +177,14 @@ describe('the Android task handler', () => {
     });
   });
 
+  // Without a size, AndroidSVG renders a square picture, and the sprig shrinks to fit its view.
+  it("declares the sprig's width and height", async () => {
+    await runWidgetTask('WIDGET_ADDED');
+
+    const [sprigLayer] = getDrawnTrees().light.children;
+    expect(sprigLayer.children[0].props.svgString).toMatch(/^<svg [^>]*width="120" height="200"/);
+  });
+
   it('makes the widget a labeled link to Today', async () => {
     await runWidgetTask('WIDGET_ADDED');
 

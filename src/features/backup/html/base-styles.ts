@@ -98,11 +98,6 @@ export const BASE_STYLES = css`
   .sprig {
     height: 9rem;
     margin-bottom: 1.2rem;
-    color: var(--accent);
-    fill: currentColor;
-  }
-  .sprig circle {
-    fill: var(--gold);
   }
   @media screen and (max-width: 700px) {
     body {

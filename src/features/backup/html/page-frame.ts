@@ -1,25 +1,13 @@
 import type { CalendarDate } from '@/domain/calendar-date';
 import { type Html, html } from '@/domain/html';
 import { formatDate } from '@/shared/format/date-format';
-import {
-  SPRIG_BLOSSOMS,
-  SPRIG_HEIGHT,
-  SPRIG_PATHS,
-  SPRIG_WIDTH,
-} from '@/shared/illustrations/sprig-paths';
+import { createSprigSvg } from '@/shared/illustrations/sprig-svg';
 
 import { BASE_STYLES } from './base-styles';
 
-export const SPRIG_SVG = html`<svg
-  class="sprig"
-  viewBox="0 0 ${SPRIG_WIDTH} ${SPRIG_HEIGHT}"
-  aria-hidden="true"
->
-  <path d="${SPRIG_PATHS.backLeaves}" opacity="0.7" />
-  <path d="${SPRIG_PATHS.frontLeaves}" />
-  <path d="${SPRIG_PATHS.stem}" fill="none" stroke="currentColor" stroke-width="2.2" />
-  ${SPRIG_BLOSSOMS.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="3" />`)}
-</svg>`;
+export const SPRIG_SVG: Html = {
+  markup: createSprigSvg({ leafColor: 'var(--accent)', blossomColor: 'var(--gold)' }),
+};
 
 /** Keeps the writer's line breaks and writing direction. */
 export function renderProse(text: string): Html {

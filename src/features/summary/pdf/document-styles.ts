@@ -66,12 +66,8 @@ export const DOCUMENT_STYLES = css`
     border-bottom: 1.5pt solid var(--accent);
   }
   .sprig {
-    fill: var(--accent);
-  }
-  .sprig .stem {
-    fill: none;
-    stroke: var(--accent);
-    stroke-width: 2.2;
+    width: 39px;
+    height: 65px;
   }
 
   .columns {

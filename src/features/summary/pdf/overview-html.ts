@@ -10,23 +10,11 @@ import {
   SUMMARY_LABELS,
 } from '@/features/summary/summary-labels';
 import { formatDateRange } from '@/shared/format/date-format';
-import { SPRIG_HEIGHT, SPRIG_PATHS, SPRIG_WIDTH } from '@/shared/illustrations/sprig-paths';
+import { createSprigSvg } from '@/shared/illustrations/sprig-svg';
 
 import { renderChartSvg } from './chart-svg';
 
-const SPRIG_SVG = html`
-  <svg
-    class="sprig"
-    aria-hidden="true"
-    width="39"
-    height="65"
-    viewBox="0 0 ${SPRIG_WIDTH} ${SPRIG_HEIGHT}"
-  >
-    <path d="${SPRIG_PATHS.backLeaves}" opacity="0.7" />
-    <path d="${SPRIG_PATHS.frontLeaves}" />
-    <path d="${SPRIG_PATHS.stem}" class="stem" />
-  </svg>
-`;
+const SPRIG_SVG: Html = { markup: createSprigSvg({ leafColor: 'var(--accent)' }) };
 
 function renderStatistic({ label, value, checkInText, rangeText }: MoodStatistic): Html {
   return html`
