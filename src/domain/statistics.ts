@@ -15,3 +15,7 @@ export interface EntryTotals {
   /** The number of days with at least one entry. */
   entryDayCount: number;
 }
+
+export function hasPositiveCount(rows: readonly { count: number }[]): boolean {
+  return rows.some(({ count }) => count > 0);
+}

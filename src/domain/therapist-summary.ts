@@ -1,4 +1,4 @@
-import type { DateRange } from './calendar-date';
+import { type DateRange, isDateInRange } from './calendar-date';
 import { type Entry, GRIEF_STAGES } from './entry';
 import { buildMoodSeries, getAverageScore, type MoodPoint, type MoodSeries } from './mood-series';
 import type { EmotionCount, StageCount } from './statistics';
@@ -6,7 +6,7 @@ import { splitRange } from './summary-range';
 import { createTextSchema } from './text';
 
 export const SUMMARY_EMOTION_COUNT = 6;
-export const MAX_SUMMARY_NOTE_LENGTH = 2_000;
+const MAX_SUMMARY_NOTE_LENGTH = 2_000;
 
 export const summaryNoteSchema = createTextSchema('The note', MAX_SUMMARY_NOTE_LENGTH).trim();
 
@@ -58,9 +58,7 @@ export interface TherapistSummary {
 }
 
 function computePeriodMood(moodPoints: MoodPoint[], range: DateRange | null): PeriodMood {
-  const periodPoints = range
-    ? moodPoints.filter(({ date }) => date >= range.startDate && date <= range.endDate)
-    : [];
+  const periodPoints = range ? moodPoints.filter(({ date }) => isDateInRange(date, range)) : [];
   return {
     range,
     checkInCount: periodPoints.length,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDraft } from '@test/helpers/records';
+import { createDraft, createEntry } from '@test/helpers/records';
 import { restartApp } from '@test/helpers/render-app';
 import { exportHtml, renderSummaryScreen, stripTags } from '@test/helpers/summary-screen';
 import {
@@ -96,6 +96,37 @@ describe('the selection', () => {
     expect(stripTags(await exportHtml(services))).not.toMatch(
       /Her coat|Mar 12, 2027|Depression 1|shopping/,
     );
+  });
+});
+
+describe('the count tables', () => {
+  it('are absent when no stage or feeling was named', async () => {
+    const services = await renderSummaryScreen({ entries: [createEntry()], moodLogs: [] });
+
+    expect(screen.queryByText(/Stages|Frequent feelings/)).not.toBeOnTheScreen();
+    expect(await exportHtml(services)).not.toMatch(/Stages|Frequent feelings/);
+  });
+
+  describe('after the last tagged entry is unchecked', () => {
+    async function uncheckTaggedEntry() {
+      const entries = [createEntry({ title: 'Her coat', stage: 'anger' })];
+      const services = await renderSummaryScreen({ entries });
+      await pressControl('checkbox', /Her coat/);
+      return services;
+    }
+
+    it('keep the stages in the preview, marked as left out', async () => {
+      await uncheckTaggedEntry();
+
+      expect(screen.getByText('Left out, like the tagged entries')).toBeOnTheScreen();
+      expect(screen.getByRole('img', { name: /Anger: 0/ })).toBeOnTheScreen();
+    });
+
+    it('omit the stages from the PDF', async () => {
+      const services = await uncheckTaggedEntry();
+
+      expect(await exportHtml(services)).not.toContain('Stages');
+    });
   });
 });
 

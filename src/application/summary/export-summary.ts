@@ -6,7 +6,7 @@ import type { SaveFileResult } from '@/infrastructure/files/file-exporter';
 
 export type ExportMethod = 'save' | 'share';
 
-export interface SummaryExportRequest {
+interface SummaryExportRequest {
   html: string;
   range: DateRange;
   method: ExportMethod;
@@ -15,7 +15,7 @@ export interface SummaryExportRequest {
 }
 
 /** The share sheet does not report whether the file was sent, so its result is `closed`. */
-export type SummaryExportResult = SaveFileResult | 'closed';
+type SummaryExportResult = SaveFileResult | 'closed';
 
 export async function exportSummary(
   runtime: Runtime,

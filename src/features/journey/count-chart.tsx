@@ -27,14 +27,13 @@ function Bar({ fraction }: { fraction: number }): ReactNode {
 }
 
 interface CountChartProps {
-  /** At least one count must be above zero. */
   rows: readonly { label: string; count: number }[];
   /** The text equivalent of the chart. */
   description: string;
 }
 
 export function CountChart({ rows, description }: CountChartProps): ReactNode {
-  const maxCount = Math.max(...rows.map(({ count }) => count));
+  const maxCount = Math.max(1, ...rows.map(({ count }) => count));
   return (
     // Three columns, so that the bars start at the widest label at any font scale.
     <View accessible role="img" aria-label={description} style={styles.chart}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { STAGE_LABELS } from '@/content/labels';
-import type { StageCount } from '@/domain/statistics';
+import { hasPositiveCount, type StageCount } from '@/domain/statistics';
 import { formatCount } from '@/domain/text';
 import { Card } from '@/shared/components/card';
 
@@ -13,7 +13,7 @@ export function StageCard({ stageCounts }: { stageCounts: readonly StageCount[] 
   const rowDescriptions = rows.map(
     ({ label, count }) => `${label}: ${formatCount(count, 'entry', 'entries')}`,
   );
-  const hasStages = rows.some(({ count }) => count > 0);
+  const hasStages = hasPositiveCount(rows);
   return (
     <Card>
       <CardHeading

@@ -1,7 +1,6 @@
-import { createEntry } from '@test/helpers/records';
 import { buildSummary } from '@test/helpers/summary-journal';
 
-import { listCountTables, listMoodStatistics } from './summary-labels';
+import { listMoodStatistics } from './summary-labels';
 
 it('shows a dash, not a zero, for a half without check-ins', () => {
   const summary = buildSummary({ moodPoints: [{ date: '2027-03-15', score: 2 }] });
@@ -11,10 +10,4 @@ it('shows a dash, not a zero, for a half without check-ins', () => {
     { label: 'First half', value: '–', checkInText: 'No check-ins' },
     { label: 'Second half', value: '2.0', checkInText: '1 check-in' },
   ]);
-});
-
-it('has no count tables when no stage or feeling was named', () => {
-  const summary = buildSummary({ entries: [createEntry({ stage: null })] });
-
-  expect(listCountTables(summary)).toEqual([]);
 });

@@ -48,20 +48,20 @@ export function describeCheckIns({ overallMood, range }: TherapistSummary): stri
   return `Checked in on ${coverage}. Mood runs from 1 (${MOOD_LABELS[1]}) to 5 (${MOOD_LABELS[5]}).`;
 }
 
-/** Omits a table in which nothing was counted. */
-export function listCountTables({ stageCounts, emotionCounts }: TherapistSummary): CountTable[] {
-  return [
-    {
-      title: 'Stages',
-      caption: 'Entries, by the writer’s own tags',
-      rows: stageCounts.map(({ stage, count }) => ({ label: STAGE_LABELS[stage], count })),
-    },
-    {
-      title: 'Frequent feelings',
-      caption: 'Days on which each was named',
-      rows: emotionCounts.map(({ emotion, count }) => ({ label: emotion, count })),
-    },
-  ].filter(({ rows }) => rows.some(({ count }) => count > 0));
+export function createStageTable({ stageCounts }: TherapistSummary): CountTable {
+  return {
+    title: 'Stages',
+    caption: 'Entries, by the writer’s own tags',
+    rows: stageCounts.map(({ stage, count }) => ({ label: STAGE_LABELS[stage], count })),
+  };
+}
+
+export function createEmotionTable({ emotionCounts }: TherapistSummary): CountTable {
+  return {
+    title: 'Frequent feelings',
+    caption: 'Days on which each was named',
+    rows: emotionCounts.map(({ emotion, count }) => ({ label: emotion, count })),
+  };
 }
 
 export function formatEntryCount({ entries }: TherapistSummary): string {

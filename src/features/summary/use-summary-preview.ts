@@ -26,15 +26,15 @@ export interface SummaryPreview {
 
 /** Returns `undefined` until the first read completes. */
 export function useSummaryPreview(selection: SummarySelection): SummaryPreview | undefined {
-  const { range, includesBodies } = selection;
+  const { range, includesBodies, includesChart, excludedEntryIds } = selection;
   const records = useScreenQuery(
     ['summary', range, includesBodies],
     (runtime) => readSummaryRecords(runtime, range, includesBodies),
     { gcTime: 0, placeholderData: keepPreviousData },
   );
   const summary = useMemo(
-    () => records && buildTherapistSummary(records, selection),
-    [records, selection],
+    () => records && buildTherapistSummary(records, { includesChart, excludedEntryIds }),
+    [records, includesChart, excludedEntryIds],
   );
   if (!records || !summary) return undefined;
   return {

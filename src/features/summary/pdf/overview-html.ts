@@ -1,10 +1,12 @@
 import { type Html, html } from '@/domain/html';
+import { hasPositiveCount } from '@/domain/statistics';
 import type { TherapistSummary } from '@/domain/therapist-summary';
 import { INTERVAL_CAPTIONS } from '@/features/journey/series-labels';
 import {
   type CountTable,
+  createEmotionTable,
+  createStageTable,
   describeCheckIns,
-  listCountTables,
   listMoodStatistics,
   type MoodStatistic,
   SUMMARY_LABELS,
@@ -52,6 +54,9 @@ function renderCountTable({ title, caption, rows }: CountTable): Html {
 /** The overview has a bounded height, so it always fits on the first page. */
 export function renderOverview(summary: TherapistSummary): Html {
   const { moodSeries, range } = summary;
+  const countTables = [createStageTable(summary), createEmotionTable(summary)].filter(({ rows }) =>
+    hasPositiveCount(rows),
+  );
   return html`
     <header>
       <div>
@@ -67,6 +72,6 @@ export function renderOverview(summary: TherapistSummary): Html {
         ${describeCheckIns(summary)} ${moodSeries && INTERVAL_CAPTIONS[moodSeries.interval]}
       </figcaption>
     </figure>
-    <section class="columns">${listCountTables(summary).map(renderCountTable)}</section>
+    <section class="columns">${countTables.map(renderCountTable)}</section>
   `;
 }

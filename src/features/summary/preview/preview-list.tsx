@@ -58,7 +58,7 @@ export function PreviewList({
           {children}
           {hasPage && (
             <Section title="Preview">
-              <PreviewOverview preview={preview} />
+              <PreviewOverview summary={preview.summary} rangeEntries={preview.rangeEntries} />
             </Section>
           )}
           {isRangeEmpty && (

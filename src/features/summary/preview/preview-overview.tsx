@@ -1,12 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountChart } from '@/features/journey/count-chart';
 import { MoodChart } from '@/features/journey/mood-chart';
 import {
   describeCheckIns,
   formatEntryCount,
-  listCountTables,
   listMoodStatistics,
   SUMMARY_LABELS,
 } from '@/features/summary/summary-labels';
@@ -17,11 +15,14 @@ import { SPACING } from '@/shared/theme/metrics';
 
 import { PageSection } from './page-section';
 import { usePageStyles } from './page-styles';
+import { PreviewCounts } from './preview-counts';
 
 /** The top of the page, down to the heading of the entries. */
-export function PreviewOverview({ preview }: { preview: SummaryPreview }): ReactNode {
+export const PreviewOverview = memo(function PreviewOverview({
+  summary,
+  rangeEntries,
+}: Pick<SummaryPreview, 'summary' | 'rangeEntries'>): ReactNode {
   const pageStyles = usePageStyles();
-  const { summary, rangeEntries } = preview;
   return (
     <View style={[pageStyles.slice, pageStyles.firstSlice]}>
       <View style={styles.titles}>
@@ -61,14 +62,10 @@ export function PreviewOverview({ preview }: { preview: SummaryPreview }): React
           {describeCheckIns(summary)}
         </Text>
       </PageSection>
-      {listCountTables(summary).map(({ title, caption, rows }) => (
-        <PageSection key={title} title={title} caption={caption}>
-          <CountChart
-            rows={rows}
-            description={rows.map(({ label, count }) => `${label}: ${count}`).join('. ')}
-          />
-        </PageSection>
-      ))}
+      <PreviewCounts
+        summary={summary}
+        hasTaggedEntry={rangeEntries.some(({ stage }) => stage !== null)}
+      />
       {summary.note !== '' && (
         <PageSection title={SUMMARY_LABELS.note}>
           <Text variant="excerpt">{summary.note}</Text>
@@ -82,7 +79,7 @@ export function PreviewOverview({ preview }: { preview: SummaryPreview }): React
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titles: { gap: 2, paddingBottom: 14 },
