@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMoodLog } from '@test/helpers/records';
 import { renderApp } from '@test/helpers/render-app';
 import { openTab } from '@test/helpers/user-actions';
 
@@ -6,11 +9,11 @@ const mockRecordImport = jest.fn(() => ({}));
 jest.mock('@shopify/react-native-skia', () => mockRecordImport('skia'));
 jest.mock('victory-native', () => mockRecordImport('victory-native'));
 
-it('evaluates the chart libraries when Journey opens, not at launch', async () => {
-  await renderApp();
-  expect(mockRecordImport).not.toHaveBeenCalled();
+it("launches and renders Journey's cards without evaluating the chart libraries", async () => {
+  await renderApp({ moodLogs: [createMoodLog({ date: '2027-03-14' }), createMoodLog()] });
 
   await openTab('Journey');
 
-  expect(mockRecordImport.mock.calls).toEqual([['skia'], ['victory-native']]);
+  expect(screen.getByText('How the days felt')).toBeOnTheScreen();
+  expect(mockRecordImport).not.toHaveBeenCalled();
 });

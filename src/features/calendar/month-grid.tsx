@@ -1,5 +1,5 @@
 import { getCalendars, Weekday } from 'expo-localization';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentDate } from '@/application/date/use-current-date';
@@ -34,7 +34,10 @@ export function MonthGrid({ selectedDate, onSelectDate }: MonthGridProps): React
   const access = usePlanAccess();
   const month = getMonthRange(selectedDate);
   const marks = useMonthMarks(month);
-  const weeks = listMonthWeeks(selectedDate, getCalendars()[0].firstWeekday ?? Weekday.SUNDAY);
+  const weeks = useMemo(
+    () => listMonthWeeks(month.startDate, getCalendars()[0].firstWeekday ?? Weekday.SUNDAY),
+    [month.startDate],
+  );
 
   function renderDay(date: CalendarDate): ReactNode {
     if (!isDateInRange(date, month)) return <View key={date} style={styles.column} />;

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { DateRange } from '@/domain/calendar-date';
+import { hasPositiveCount } from '@/domain/statistics';
 import { openCalendar } from '@/features/calendar/open-calendar';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
@@ -9,14 +10,16 @@ import { EmotionCard } from './emotion-card';
 import { MoodCard } from './mood-card';
 import { StageCard } from './stage-card';
 import { TotalsCard } from './totals-card';
-import { useJourneyStatistics } from './use-journey-statistics';
+import { type JourneyStatistics, useJourneyStatistics } from './use-journey-statistics';
 
 const MIN_CHECK_IN_COUNT = 2;
 
-export function JourneyCards({ range }: { range: DateRange }): ReactNode {
-  const statistics = useJourneyStatistics(range);
-  if (!statistics) return null;
-
+/** Memoized, so that the previous range's cards do not render again while the next one loads. */
+const StatisticsCards = memo(function StatisticsCards({
+  statistics,
+}: {
+  statistics: JourneyStatistics;
+}): ReactNode {
   const { series, checkInCount, totalCheckInCount, stageCounts, emotionCounts } = statistics;
   if (checkInCount < MIN_CHECK_IN_COUNT) {
     const isNewJournal = totalCheckInCount < MIN_CHECK_IN_COUNT;
@@ -32,7 +35,7 @@ export function JourneyCards({ range }: { range: DateRange }): ReactNode {
         >
           <Button label="Add a check-in" icon="calendar" onPress={openCalendar} />
         </EmptyState>
-        {stageCounts.some(({ count }) => count > 0) && <StageCard stageCounts={stageCounts} />}
+        {hasPositiveCount(stageCounts) && <StageCard stageCounts={stageCounts} />}
       </>
     );
   }
@@ -45,4 +48,9 @@ export function JourneyCards({ range }: { range: DateRange }): ReactNode {
       <TotalsCard statistics={statistics} />
     </>
   );
+});
+
+export function JourneyCards({ range }: { range: DateRange }): ReactNode {
+  const statistics = useJourneyStatistics(range);
+  return statistics && <StatisticsCards statistics={statistics} />;
 }

@@ -7,7 +7,7 @@ import { SPACING } from '@/shared/theme/metrics';
 
 import { GridLines, ScoreAxis, TimeAxis } from './chart-axes';
 import { PLOT_HEIGHT } from './chart-geometry';
-import { MoodPlot } from './mood-plot';
+import { DeferredMoodPlot } from './deferred-mood-plot';
 import { describeSeries, INTERVAL_CAPTIONS } from './series-labels';
 
 interface MoodChartProps {
@@ -35,7 +35,7 @@ export function MoodChart({ series, renderOverlay }: MoodChartProps): ReactNode 
             {plotWidth > 0 && (
               <>
                 <View style={styles.canvas}>
-                  <MoodPlot series={series} width={plotWidth} />
+                  <DeferredMoodPlot series={series} width={plotWidth} />
                 </View>
                 {renderOverlay?.(plotWidth)}
               </>
