@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { fillField, getControl, pressButton } from '../helpers/controls';
 import { defineScreenState } from '../helpers/screen-state';
 
@@ -24,7 +26,8 @@ async function writeDays(page, dayCount) {
     await pressButton(page, 'Save');
     await waitForButton(page, new RegExp(`Day ${day}, written`));
   }
-  await page.getByText('Entry saved').waitFor({ state: 'hidden' });
+  // A replaced toast stays in the page while it fades, so the text can match more than once.
+  await expect(page.getByText('Entry saved')).toHaveCount(0);
 }
 
 defineScreenState('programs-free', '/programs?seed=empty', (page) =>
