@@ -8,7 +8,7 @@ import type { PdfExporter } from '@/infrastructure/pdf/pdf-exporter';
 /** A web page cannot print to a file, so this exports the HTML that Android would print. */
 export function createBrowserPdfExporter(
   fileSystem: FileSystem,
-  mode: 'success' | 'pending' | 'failure' = 'success',
+  mode: 'success' | 'pending' | 'failure',
 ): PdfExporter {
   return {
     async createPdf({ html, baseName }) {

@@ -51,3 +51,13 @@ defineScreenState('summary-storage-full', `${SAMPLE_URL}&storage=full`, async (p
   await pressButton(page, 'Export PDF');
   await page.getByText('Not enough space').waitFor();
 });
+
+defineScreenState('summary-working', `${SAMPLE_URL}&printing=pending`, async (page) => {
+  await pressButton(page, 'Export PDF');
+  await getControl(page, 'button', 'Preparing…').waitFor();
+});
+
+defineScreenState('summary-failed', `${SAMPLE_URL}&printing=failure`, async (page) => {
+  await pressButton(page, 'Export PDF');
+  await page.getByText('That didn’t work').waitFor();
+});
