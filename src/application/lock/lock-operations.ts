@@ -4,6 +4,7 @@ import type { Runtime } from '@/application/runtime/runtime';
 import { getSettings, updateSettings } from '@/application/settings/settings';
 import { AppError } from '@/domain/app-error';
 import { type ClockReading, hasLockTimedOut } from '@/domain/lock-timeout';
+import type { Settings } from '@/domain/settings';
 import type { AuthenticationResult } from '@/infrastructure/platform/authenticator';
 
 function readClock({ clock }: Runtime): ClockReading {
@@ -79,14 +80,16 @@ export async function verifyOwner(runtime: Runtime, promptMessage: string): Prom
   return result !== 'cancel';
 }
 
-/** Resolves to false on cancellation. */
-export async function enableLock(runtime: Runtime): Promise<boolean> {
+/** Stores `otherChanges` in the same write. A cancellation changes nothing. */
+export async function enableLock(
+  runtime: Runtime,
+  otherChanges: Partial<Settings> = {},
+): Promise<void> {
   const result = await requestUnlock(runtime, 'Turn on the lock');
   assertPromptCompleted(result);
   if (result === 'no-passcode') throw new AppError('PasscodeRequired', 'No passcode is enrolled');
-  if (result === 'cancel') return false;
-  await updateSettings(runtime, { lockEnabled: true });
-  return true;
+  if (result === 'cancel') return;
+  await updateSettings(runtime, { ...otherChanges, lockEnabled: true });
 }
 
 export async function disableLock(runtime: Runtime): Promise<void> {

@@ -8,6 +8,6 @@ export async function completeOnboarding(
   runtime: Runtime,
   { lockEnabled }: Pick<Settings, 'lockEnabled'>,
 ): Promise<void> {
-  if (lockEnabled && !(await enableLock(runtime))) return;
-  await updateSettings(runtime, { lockEnabled, onboardingCompleted: true });
+  if (lockEnabled) await enableLock(runtime, { onboardingCompleted: true });
+  else await updateSettings(runtime, { lockEnabled, onboardingCompleted: true });
 }
