@@ -53,6 +53,17 @@ describe('the lock', () => {
     expect(screen.getByLabelText('Entry text', options)).toHaveProp('readOnly', true);
   });
 
+  it('makes a covered entry unselectable', async () => {
+    const entry = createEntry({ body: 'Her coat is still by the door.' });
+    const services = await renderUnlockedApp({ entries: [entry] });
+    await openDeepLink(`/entry/${entry.id}`);
+
+    await backgroundApp(services, 60_000);
+
+    const body = screen.getByText(entry.body, { includeHiddenElements: true });
+    expect(body).toHaveProp('selectable', false);
+  });
+
   it.each([
     ['sheet', '/editor', 'Stage', 'Bargaining'],
     ['picker', '/settings', /Reminder time/, 'Reminder time'],

@@ -8,6 +8,7 @@ import {
   renderUnlockedApp,
   unlockApp,
 } from '@test/helpers/lock-actions';
+import { createEntry } from '@test/helpers/records';
 import { launchApp, restartApp } from '@test/helpers/render-app';
 import { createSeededServices } from '@test/helpers/seeded-services';
 import { pressButton, setAppState } from '@test/helpers/user-actions';
@@ -77,6 +78,20 @@ describe('a removed passcode', () => {
     await pressButton('Open my journal');
 
     expect(queryToday()).toBeNull();
+  });
+});
+
+describe('missing settings', () => {
+  it('lock a journal that has content', async () => {
+    const services = await createSeededServices({
+      entries: [createEntry()],
+      unlockResult: 'cancel',
+    });
+    await services.keyValueStore.removeItem(SETTINGS_KEY);
+
+    await launchApp(services);
+
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
   });
 });
 
