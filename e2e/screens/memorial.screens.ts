@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { BISCUIT_ID, MARGARET_ID } from '@dev/seed/sample-loved-ones';
 
 import { fillField, getControl, openTab, pressButton } from '../helpers/controls';
@@ -59,6 +61,15 @@ defineScreenState('loved-one-new', '/loved-one-form?seed=empty', async (page) =>
   await fillField(page, 'Name', 'María de los Ángeles Fernández');
   await pressButton(page, 'Make their page');
   await page.getByText('Small things count').waitFor();
+});
+
+defineScreenState('loved-one-end', PAGE_URL, async (page) => {
+  await page.getByText('Her birthday voicemail').hover();
+  // The list grows as it measures the rows that scroll into view.
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(page.getByText('in albums above')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 defineScreenState('loved-one-cover', PAGE_URL, async (page) => {

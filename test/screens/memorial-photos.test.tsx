@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderLockedApp, unlockApp } from '@test/helpers/lock-actions';
 import { failStatements, listStoredMemories, LOVED_ONE } from '@test/helpers/memorial';
@@ -125,6 +126,14 @@ describe('viewing photos', () => {
     expect(await listStoredMemories(services)).toHaveLength(1);
   });
 
+  it('announces the next photo to the screen reader', async () => {
+    await renderPhotos(2);
+
+    await pressButtons('Photo: Photo 1', 'Next photo');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Photo 2, 2 of 2');
+  });
+
   it('captions the photo that is showing', async () => {
     const services = await renderPhotos(2);
 
@@ -136,6 +145,15 @@ describe('viewing photos', () => {
       { caption: 'Photo 1' },
       { caption: 'At the lake' },
     ]);
+  });
+
+  it('reports a failed share after its menu has closed', async () => {
+    const { fileExporter } = await renderPhotos(1);
+    jest.spyOn(fileExporter, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButtons('Photo: Photo 1', 'Options for this photo', 'Share');
+
+    expect(screen.getByText('Not enough space')).toBeOnTheScreen();
   });
 
   it('shows the next photo after a deletion', async () => {

@@ -132,6 +132,27 @@ describe('albums', () => {
     expect(screen.getByRole('button', { name: 'Album: Sundays, 1 memory' })).toBeOnTheScreen();
   });
 
+  it('counts the memories in albums, and says where they are', async () => {
+    const albumPhotos = createPhotoMemories(LOVED_ONE.id, 2, { albumId: album.id });
+
+    await renderLovedOnePage({
+      albums: [album],
+      memoryItems: [createTextMemory(LOVED_ONE.id), ...albumPhotos],
+    });
+
+    expect(screen.getByRole('tab', { name: /^Memories/ })).toHaveTextContent('Memories 3');
+    expect(screen.getByText('2 memories are in albums above.')).toBeOnTheScreen();
+  });
+
+  it('shows no empty state when every memory is in an album', async () => {
+    const memory = createTextMemory(LOVED_ONE.id, { albumId: album.id });
+
+    await renderLovedOnePage({ albums: [album], memoryItems: [memory] });
+
+    expect(screen.getByText('1 memory is in an album above.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Keep a memory' })).toBeNull();
+  });
+
   it('renames an album', async () => {
     await renderLovedOnePage({ albums: [album] });
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { LovedOneSummary } from '@/infrastructure/database/loved-one-repository';
@@ -11,7 +11,11 @@ import { Cover } from './cover/cover';
 import { openLovedOne } from './memorial-routes';
 import { formatLifeDates, formatMemoryCount } from './memorial-text';
 
-export function LovedOneCard({ lovedOne }: { lovedOne: LovedOneSummary }): ReactNode {
+export const LovedOneCard = memo(function LovedOneCard({
+  lovedOne,
+}: {
+  lovedOne: LovedOneSummary;
+}): ReactNode {
   const styles = useStyles();
   const { id, name, relationship, memoryCount, coverPhotoPath } = lovedOne;
   const details = [relationship, formatLifeDates(lovedOne, 'year')].filter(Boolean);
@@ -40,7 +44,7 @@ export function LovedOneCard({ lovedOne }: { lovedOne: LovedOneSummary }): React
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   card: {

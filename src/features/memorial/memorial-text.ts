@@ -1,7 +1,14 @@
 import type { PageContents } from '@/application/loved-ones/remove-loved-one';
 import type { LovedOne } from '@/domain/loved-one';
+import type { MemoryKind } from '@/domain/memory-item';
 import { formatCount } from '@/domain/text';
 import { formatDate } from '@/shared/format/date-format';
+
+export const MEMORY_NOUNS: Record<MemoryKind, string> = {
+  photo: 'photo',
+  voice: 'voice note',
+  text: 'memory',
+};
 
 /** Returns an empty string if neither date is known. */
 export function formatLifeDates(

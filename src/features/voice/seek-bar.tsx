@@ -58,7 +58,9 @@ export function SeekBar({
       .activeOffsetX([-6, 6])
       .failOffsetY([-12, 12])
       .onUpdate(({ x }) => onScrub(getPositionSec(x / width)))
-      .onEnd(({ x }) => onSeek(getPositionSec(x / width)))
+      .onEnd(({ x }, isCompleted) => {
+        if (isCompleted) onSeek(getPositionSec(x / width));
+      })
       .onFinalize(() => onScrub(null)),
     Gesture.Tap()
       .runOnJS(true)

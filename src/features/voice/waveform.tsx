@@ -1,9 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { createStyleHook } from '@/shared/theme/theme';
+import { useColors } from '@/shared/theme/theme';
 
+/** In view box units. The drawing stretches horizontally to its parent's width. */
 const BAR_WIDTH = 3;
+const BAR_PITCH = 7;
 
 interface WaveformProps {
   /** The height of each bar, from 0 to 1. */
@@ -17,31 +20,26 @@ export const Waveform = memo(function Waveform({
   activeBarCount,
   height,
 }: WaveformProps): ReactNode {
-  const styles = useStyles();
+  const { accent } = useColors();
+  const stroke = { stroke: accent, strokeWidth: BAR_WIDTH, strokeLinecap: 'round' } as const;
+  const segments = amplitudes.map((amplitude, index) => {
+    // The round caps add BAR_WIDTH. A renderer may skip a segment whose length is 0.
+    const length = Math.max(0.5, Math.round(amplitude * height) - BAR_WIDTH);
+    return `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
+  });
   return (
-    <View aria-hidden style={[styles.waveform, { height }]}>
-      {amplitudes.map((amplitude, index) => (
-        <View
-          key={index}
-          style={[
-            styles.bar,
-            index >= activeBarCount && styles.inactiveBar,
-            { height: Math.max(BAR_WIDTH, amplitude * height) },
-          ]}
-        />
-      ))}
-    </View>
+    <Svg
+      aria-hidden
+      width="100%"
+      height={height}
+      viewBox={`0 0 ${amplitudes.length * BAR_PITCH} ${height}`}
+      preserveAspectRatio="none"
+      style={styles.waveform}
+    >
+      <Path {...stroke} d={segments.join('')} strokeOpacity={0.36} />
+      {activeBarCount > 0 && <Path {...stroke} d={segments.slice(0, activeBarCount).join('')} />}
+    </Svg>
   );
 });
 
-const useStyles = createStyleHook((colors) => ({
-  waveform: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 1,
-    pointerEvents: 'none',
-  },
-  bar: { width: BAR_WIDTH, flexShrink: 1, borderRadius: BAR_WIDTH, backgroundColor: colors.accent },
-  inactiveBar: { opacity: 0.36 },
-}));
+const styles = StyleSheet.create({ waveform: { pointerEvents: 'none' } });

@@ -24,7 +24,7 @@ const PHOTO_COLUMN_COUNT = 3;
 export function AlbumPage({ album }: { album: Album }): ReactNode {
   const location = { lovedOneId: album.lovedOneId, albumId: album.id };
   const lovedOne = useLovedOne(album.lovedOneId);
-  const { rows, memoryCount = 0, loadNextPage } = useMemoryRows(location, PHOTO_COLUMN_COUNT);
+  const { rows, memoryCount, loadNextPage } = useMemoryRows(location, PHOTO_COLUMN_COUNT);
   const [addSheetName, setAddSheetName] = useState<AddSheetName | null>(null);
   const gateAction = useMediaGate();
   const addAction = gateAction({ label: 'Add a memory', onPress: () => setAddSheetName('menu') });

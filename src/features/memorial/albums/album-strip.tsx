@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { openAlbum } from '@/features/memorial/memorial-routes';
@@ -15,7 +15,7 @@ import { ALBUM_COVER_HEIGHT, AlbumCover } from './album-cover';
 
 const MAX_FONT_SCALE = 1.5;
 
-function AlbumTile({ album }: { album: AlbumSummary }): ReactNode {
+const AlbumTile = memo(function AlbumTile({ album }: { album: AlbumSummary }): ReactNode {
   const styles = useStyles();
   const countText = album.memoryCount === 0 ? 'Empty' : formatMemoryCount(album.memoryCount);
   return (
@@ -35,14 +35,17 @@ function AlbumTile({ album }: { album: AlbumSummary }): ReactNode {
       </View>
     </Touchable>
   );
-}
+});
 
 interface AlbumStripProps {
   albums: readonly AlbumSummary[];
   onCreateAlbum: () => void;
 }
 
-export function AlbumStrip({ albums, onCreateAlbum }: AlbumStripProps): ReactNode {
+export const AlbumStrip = memo(function AlbumStrip({
+  albums,
+  onCreateAlbum,
+}: AlbumStripProps): ReactNode {
   const styles = useStyles();
   const gateAction = useMediaGate();
   const createAction = gateAction({ label: 'New album', onPress: onCreateAlbum });
@@ -51,7 +54,7 @@ export function AlbumStrip({ albums, onCreateAlbum }: AlbumStripProps): ReactNod
       horizontal
       data={albums}
       renderItem={({ item }) => <AlbumTile album={item} />}
-      initialNumToRender={4}
+      initialNumToRender={3}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
@@ -70,7 +73,7 @@ export function AlbumStrip({ albums, onCreateAlbum }: AlbumStripProps): ReactNod
       }
     />
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   content: { paddingHorizontal: SPACING.gutter },

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,9 @@ export interface LinkedEntryRow {
   entry: TimelineEntry;
   isFirstOfDay: boolean;
 }
+
+/** About one row of photos is mounted beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
 
 type ListRow = MemoryRow | LinkedEntryRow;
 
@@ -44,8 +47,10 @@ function renderRow({ item }: { item: ListRow }): ReactElement {
   return <View style={styles.row}>{renderRowContent(item)}</View>;
 }
 
+export type MemoryListProps = Omit<FlashListProps<ListRow>, 'renderItem'>;
+
 /** Mounts only the rows near the viewport. Its header spans the full width. */
-export function MemoryList(props: Omit<FlashListProps<ListRow>, 'renderItem'>): ReactNode {
+export const MemoryList = memo(function MemoryList(props: MemoryListProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
@@ -55,11 +60,12 @@ export function MemoryList(props: Omit<FlashListProps<ListRow>, 'renderItem'>): 
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.gutter }}
       // By default the list would insert a new memory above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.gutter, paddingBottom: MEMORY_GAP },

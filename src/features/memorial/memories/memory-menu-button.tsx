@@ -1,24 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
-import { editMemory } from '@/application/memories/memory-operations';
 import { useRuntime } from '@/application/runtime/runtime';
-import { useOperation } from '@/application/runtime/use-operation';
-import { captionSchema, type MemoryItem } from '@/domain/memory-item';
-import { TextPromptSheet } from '@/features/memorial/text-prompt-sheet';
-import { ActionSheet } from '@/shared/components/action-sheet';
+import type { MemoryItem } from '@/domain/memory-item';
+import { MEMORY_NOUNS } from '@/features/memorial/memorial-text';
 import { IconButton } from '@/shared/components/icon-button';
 import type { Tone } from '@/shared/theme/tones';
 
+import { CaptionSheet } from './caption-sheet';
+import { MemoryActionSheet } from './memory-action-sheet';
 import { MoveSheet } from './move-sheet';
-import { MEMORY_NOUNS, useMemoryActions } from './use-memory-actions';
 
 export function MemoryMenuButton({ item, tone }: { item: MemoryItem; tone?: Tone }): ReactNode {
   const { playbackStore } = useRuntime();
   const [sheetName, setSheetName] = useState<'menu' | 'caption' | 'move' | null>(null);
   const closeSheet = (): void => setSheetName(null);
-  const actions = useMemoryActions(item, setSheetName);
-  const captionEdit = useOperation(editMemory, { onSuccess: closeSheet });
-  const noun = MEMORY_NOUNS[item.kind];
+  const label = `Options for this ${MEMORY_NOUNS[item.kind]}`;
 
   function openMenu(): void {
     // Playback outlives its card, which a move or a deletion removes along with its pause button.
@@ -28,23 +24,11 @@ export function MemoryMenuButton({ item, tone }: { item: MemoryItem; tone?: Tone
 
   return (
     <>
-      <IconButton icon="more" label={`Options for this ${noun}`} tone={tone} onPress={openMenu} />
+      <IconButton icon="more" label={label} tone={tone} onPress={openMenu} />
       {sheetName === 'menu' && (
-        <ActionSheet title={`This ${noun}`} actions={actions} onClose={closeSheet} />
+        <MemoryActionSheet item={item} onOpenSheet={setSheetName} onClose={closeSheet} />
       )}
-      {sheetName === 'caption' && (
-        <TextPromptSheet
-          title={`About this ${noun}`}
-          label="Caption"
-          placeholder="Where it was, or what you remember"
-          multiline
-          schema={captionSchema}
-          initialText={item.caption}
-          isSaving={captionEdit.isPending}
-          onSave={(caption) => captionEdit.mutate({ id: item.id, caption })}
-          onClose={closeSheet}
-        />
-      )}
+      {sheetName === 'caption' && <CaptionSheet item={item} onClose={closeSheet} />}
       {sheetName === 'move' && <MoveSheet item={item} onClose={closeSheet} />}
     </>
   );

@@ -17,7 +17,7 @@ import { groupMemoryRows, type MemoryRow } from './memory-rows';
 interface MemoryRows {
   /** `undefined` until the first page is read. */
   rows: MemoryRow[] | undefined;
-  memoryCount: number | undefined;
+  memoryCount: number;
   loadNextPage: () => void;
 }
 
@@ -41,7 +41,7 @@ export function useMemoryRows(location: MemoryLocation, columnCount: number): Me
       () => data && groupMemoryRows(data.pages.flat(), columnCount),
       [data, columnCount],
     ),
-    memoryCount,
+    memoryCount: memoryCount ?? 0,
     loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
   };
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { ScreenHeader } from '@/shared/components/screen-header';
 import { Text } from '@/shared/components/text';
 import { SPACING, TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
 import { createStyleHook, useColors } from '@/shared/theme/theme';
+
+import { PageMenuButton } from './page-menu-button';
 
 /** The height of `ScreenHeader`. */
 export const PAGE_BAR_HEIGHT = 68;
@@ -31,20 +33,16 @@ function StatusBarScrim(): ReactNode {
   );
 }
 
-interface PageBarProps {
+export interface PageBarProps {
   lovedOne: LovedOne;
   /** Set once the cover has scrolled away. The bar then takes over the name and the add button. */
   isOpaque: boolean;
   onAddMemory: () => void;
+  onPickCover: () => void;
 }
 
-/** Floats over the cover. `children` are the buttons at its right. */
-export function PageBar({
-  lovedOne,
-  isOpaque,
-  onAddMemory,
-  children,
-}: PropsWithChildren<PageBarProps>): ReactNode {
+/** Floats over the cover. */
+export function PageBar({ lovedOne, isOpaque, onAddMemory, onPickCover }: PageBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -78,7 +76,7 @@ export function PageBar({
         {isOpaque && (
           <IconButton icon="add" label="Add a memory" tone="primary" onPress={onAddMemory} />
         )}
-        {children}
+        <PageMenuButton lovedOne={lovedOne} onPickCover={onPickCover} />
       </ScreenHeader>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,16 +11,21 @@ import { SPACING } from '@/shared/theme/metrics';
 
 interface PageHeaderProps {
   lovedOne: LovedOne;
+  /** The height of the cover below the status bar. */
   coverHeight: number;
   onAddMemory: () => void;
 }
 
-export function PageHeader({ lovedOne, coverHeight, onAddMemory }: PageHeaderProps): ReactNode {
+export const PageHeader = memo(function PageHeader({
+  lovedOne,
+  coverHeight,
+  onAddMemory,
+}: PageHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   const datesText = formatLifeDates(lovedOne, 'day');
   return (
     <>
-      <Cover lovedOne={lovedOne} height={coverHeight} topInset={insets.top} />
+      <Cover lovedOne={lovedOne} height={insets.top + coverHeight} topInset={insets.top} />
       <View style={styles.identity}>
         <View style={styles.nameRow}>
           <View style={styles.titles}>
@@ -43,10 +48,9 @@ export function PageHeader({ lovedOne, coverHeight, onAddMemory }: PageHeaderPro
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  coverButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.sm },
   identity: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.gutter },
   nameRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   titles: { flex: 1, gap: 6 },

@@ -16,13 +16,14 @@ export type SectionName = (typeof SECTIONS)[number]['name'];
 
 export interface SectionTabsProps {
   sectionName: SectionName;
-  memoryCount?: number;
+  /** Includes the memories in albums, as the count on the loved one's card does. */
+  memoryCount: number;
   onSectionChange: (sectionName: SectionName) => void;
 }
 
 export function SectionTabs({
   sectionName,
-  memoryCount = 0,
+  memoryCount,
   onSectionChange,
 }: SectionTabsProps): ReactNode {
   const styles = useStyles();

@@ -15,7 +15,10 @@ interface MediaImageProps extends Pick<ImageProps, 'onLoad'> {
   /** Without a label the image is decorative. */
   label?: string;
   contentFit?: 'cover' | 'contain';
-  /** Decodes at the displayed size on iOS, so that a grid holds no full-size bitmaps. */
+  /**
+   * On iOS, decodes the photo to fit inside the frame, so that a grid holds no full-size bitmaps.
+   * The crop then enlarges it, which would blur a portrait photo in a wide frame.
+   */
   isThumbnail?: boolean;
   /** Replaces the placeholder that a missing or unreadable file shows. */
   fallback?: ReactNode;

@@ -11,7 +11,7 @@ import { MediaImage } from './media-image';
 
 export const MEMORY_GAP = 10;
 
-function PhotoTile({ photo, aspectRatio }: { photo: PhotoItem; aspectRatio: number }): ReactNode {
+function PhotoTile({ photo, isFullWidth }: { photo: PhotoItem; isFullWidth: boolean }): ReactNode {
   const addedDateText = useAddedDateText(photo.createdAt);
   return (
     <Touchable
@@ -19,7 +19,11 @@ function PhotoTile({ photo, aspectRatio }: { photo: PhotoItem; aspectRatio: numb
       style={styles.tile}
       onPress={() => openPhotoViewer(photo.id)}
     >
-      <MediaImage mediaPath={photo.filePath} isThumbnail style={[styles.image, { aspectRatio }]} />
+      <MediaImage
+        mediaPath={photo.filePath}
+        isThumbnail={!isFullWidth}
+        style={[styles.image, { aspectRatio: isFullWidth ? 3 / 2 : 1 }]}
+      />
     </Touchable>
   );
 }
@@ -30,7 +34,7 @@ export function PhotoRow({ photos }: { photos: readonly PhotoItem[] }): ReactNod
     <View style={styles.row}>
       {/* An index key lets the list reuse the native image views when it recycles the row. */}
       {photos.map((photo, index) => (
-        <PhotoTile key={index} photo={photo} aspectRatio={photos.length === 1 ? 3 / 2 : 1} />
+        <PhotoTile key={index} photo={photo} isFullWidth={photos.length === 1} />
       ))}
     </View>
   );

@@ -9,6 +9,7 @@ import { listPhotoItems } from '@/infrastructure/database/memory-item-repository
 import { ScreenFrame } from '@/shared/components/screen';
 import { ScreenHeader } from '@/shared/components/screen-header';
 import { Text } from '@/shared/components/text';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { navigateBack } from '@/shared/navigation/navigate-back';
 
 import { PhotoPager } from './photo-pager';
@@ -31,6 +32,8 @@ function PhotoGallery({
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
   const isEmpty = photos.length === 0;
+  const positionText = `${formatNumber(index + 1)} of ${formatNumber(photos.length)}`;
+  useAnnouncement(photo && `${photo.caption || 'Photo'}, ${positionText}`);
 
   useEffect(() => {
     if (isEmpty) navigateBack();
@@ -38,8 +41,8 @@ function PhotoGallery({
 
   if (!photo) return <ScreenFrame />;
   const position = (
-    <Text aria-live="polite" variant="mono" color="textSecondary" align="center">
-      {formatNumber(index + 1)} of {formatNumber(photos.length)}
+    <Text variant="mono" color="textSecondary" align="center">
+      {positionText}
     </Text>
   );
   return (

@@ -1,23 +1,26 @@
+import type { ReactNode } from 'react';
+
 import { copyPhotoToCover } from '@/application/loved-ones/cover-photo';
 import { deleteMemory, shareMemory } from '@/application/memories/memory-operations';
 import { useOperation } from '@/application/runtime/use-operation';
-import { isPhotoItem, type MemoryItem, type MemoryKind } from '@/domain/memory-item';
+import { isPhotoItem, type MemoryItem } from '@/domain/memory-item';
 import { openMemoryEditor } from '@/features/memorial/memorial-routes';
+import { MEMORY_NOUNS } from '@/features/memorial/memorial-text';
 import { useMediaGate } from '@/features/memorial/use-media-gate';
-import type { SheetAction } from '@/shared/components/action-sheet';
+import { ActionSheet, type SheetAction } from '@/shared/components/action-sheet';
 import { useOverlay } from '@/shared/overlay/overlay-context';
 
-export const MEMORY_NOUNS: Record<MemoryKind, string> = {
-  photo: 'photo',
-  voice: 'voice note',
-  text: 'memory',
-};
+interface MemoryActionSheetProps {
+  item: MemoryItem;
+  onOpenSheet: (sheetName: 'caption' | 'move') => void;
+  onClose: () => void;
+}
 
-/** Returns the menu actions that apply to `item`. */
-export function useMemoryActions(
-  item: MemoryItem,
-  openSheet: (sheetName: 'caption' | 'move') => void,
-): SheetAction[] {
+export function MemoryActionSheet({
+  item,
+  onOpenSheet,
+  onClose,
+}: MemoryActionSheetProps): ReactNode {
   const { showDialog, showToast } = useOverlay();
   const gateAction = useMediaGate();
   const sharing = useOperation(shareMemory);
@@ -26,13 +29,9 @@ export function useMemoryActions(
     onSuccess: () => showToast('Cover changed'),
   });
   const { id, lovedOneId, kind, caption } = item;
-
-  function shareItem(): void {
-    if (!sharing.isPending) sharing.mutate(item);
-  }
+  const noun = MEMORY_NOUNS[kind];
 
   function confirmDeletion(): void {
-    const noun = MEMORY_NOUNS[kind];
     showDialog({
       icon: 'trash',
       tone: 'danger',
@@ -48,15 +47,21 @@ export function useMemoryActions(
   const actions: (SheetAction | false)[] = [
     isText && { icon: 'edit', label: 'Edit', onPress: () => openMemoryEditor({ lovedOneId, id }) },
     !isText &&
-      gateAction({ icon: 'edit', label: captionLabel, onPress: () => openSheet('caption') }),
-    gateAction({ icon: 'move', label: 'Move', onPress: () => openSheet('move') }),
+      gateAction({ icon: 'edit', label: captionLabel, onPress: () => onOpenSheet('caption') }),
+    gateAction({ icon: 'move', label: 'Move', onPress: () => onOpenSheet('move') }),
     isPhotoItem(item) && {
       icon: 'photo',
       label: 'Use as cover',
       onPress: () => coverChange.mutate(item),
     },
-    !isText && { icon: 'share', label: 'Share', onPress: shareItem },
+    !isText && { icon: 'share', label: 'Share', onPress: () => sharing.mutate(item) },
     { icon: 'trash', label: 'Delete', isDestructive: true, onPress: confirmDeletion },
   ];
-  return actions.filter((action) => action !== false);
+  return (
+    <ActionSheet
+      title={`This ${noun}`}
+      actions={actions.filter((action) => action !== false)}
+      onClose={onClose}
+    />
+  );
 }
