@@ -106,6 +106,15 @@ describe('startRecording', () => {
     });
   });
 
+  it('returns the recorded file after a media services reset prepares another', async () => {
+    const recording = await startRecording();
+
+    audioSystem.recorder.mediaServicesDidReset = true;
+    audioSystem.recorder.uri = 'file:///cache/empty.m4a';
+
+    expect(await recording.stop()).toMatchObject({ uri: 'file:///cache/recording.m4a' });
+  });
+
   it('releases the recorder and leaves record mode on stop', async () => {
     const recording = await startRecording();
 

@@ -37,6 +37,8 @@ async function startNativeRecorder(): Promise<NativeRecorder> {
 }
 
 function createRecording(recorder: NativeRecorder): Recording {
+  // Read once: after a media services reset, iOS points recorder.uri at a new, empty file.
+  const uri = recorder.uri ?? '';
   let shouldRecord = true;
   let hasError = false;
   let durationMs = 0;
@@ -71,7 +73,7 @@ function createRecording(recorder: NativeRecorder): Recording {
       shouldRecord = true;
     },
     async stop() {
-      const recordedFile = { uri: recorder.uri ?? '', durationMs: getStatus().durationMs };
+      const recordedFile = { uri, durationMs: getStatus().durationMs };
       try {
         await recorder.stop();
       } finally {
