@@ -79,8 +79,20 @@ describe('pickPhotos', () => {
     await expect(photoLibrary.pickPhotos(50)).rejects.toMatchObject({ code: 'PermissionDenied' });
   });
 
-  it('passes on any other picker failure', async () => {
-    const error = new Error('Failed to write a file');
+  it.each([
+    'Failed to read picked image → Caused by: Cannot load representation of type public.heic',
+    "Failed to write a file 'file:///cache/ImagePicker/a.jpeg'",
+  ])('maps "%s" to PhotoUnavailable', async (message) => {
+    launchImageLibraryAsync.mockRejectedValue(new Error(message));
+
+    await expect(photoLibrary.pickPhotos(50)).rejects.toMatchObject({ code: 'PhotoUnavailable' });
+  });
+
+  it.each([
+    'Cannot determine currently presented view controller',
+    'Failed to read picked image → Caused by: there isn’t enough space',
+  ])('passes on the picker failure "%s"', async (message) => {
+    const error = new Error(message);
     launchImageLibraryAsync.mockRejectedValue(error);
 
     await expect(photoLibrary.pickPhotos(50)).rejects.toBe(error);

@@ -7,7 +7,7 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { AppError } from '@/domain/app-error';
+import { AppError, getErrorCode } from '@/domain/app-error';
 
 import {
   getStoredPhotoSize,
@@ -18,6 +18,22 @@ import {
 } from './photo-library';
 
 const PERMISSION_ERROR_PATTERN = /permission|SecurityException/i;
+/**
+ * One photo that the system cannot deliver, such as a cloud original while offline, fails the whole
+ * pick. Android reports a source that does not open as a failed write.
+ */
+const DELIVERY_ERROR_PATTERN = /Failed to (read picked image|read a file|write a file)/;
+
+function convertPickerError(cause: unknown): unknown {
+  if (getErrorCode(cause) === 'StorageFull') return cause;
+  if (PERMISSION_ERROR_PATTERN.test(String(cause))) {
+    return new AppError('PermissionDenied', 'The photo picker was denied access', { cause });
+  }
+  if (DELIVERY_ERROR_PATTERN.test(String(cause))) {
+    return new AppError('PhotoUnavailable', 'The picker could not copy a photo', { cause });
+  }
+  return cause;
+}
 
 function listPickedPhotos({ assets }: ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map(({ uri, fileName }, index) => ({
@@ -43,8 +59,7 @@ async function pickPhotos(maxCount: number): Promise<PickedPhoto[]> {
     });
     return listPickedPhotos(result);
   } catch (error) {
-    if (!PERMISSION_ERROR_PATTERN.test(String(error))) throw error;
-    throw new AppError('PermissionDenied', 'The photo picker was denied access', { cause: error });
+    throw convertPickerError(error);
   }
 }
 
