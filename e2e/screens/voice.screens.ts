@@ -30,10 +30,18 @@ defineScreenState('voice-review', LOVED_ONE_URL, async (page) => {
   await page.getByRole('dialog').getByRole('slider').click();
 });
 
-defineScreenState('voice-two-takes', LOVED_ONE_URL, async (page) => {
+async function recordTwoTakes(page) {
   await openRecorder(page);
   await recordTake(page, 1);
   await recordTake(page, 2, 'Record again');
+}
+
+defineScreenState('voice-two-takes', LOVED_ONE_URL, recordTwoTakes);
+
+defineScreenState('voice-other-takes', LOVED_ONE_URL, async (page) => {
+  await recordTwoTakes(page);
+  await pressButton(page, 'Save Take 2');
+  await page.getByText('Keep both').waitFor();
 });
 
 defineScreenState('voice-unsaved-take', LOVED_ONE_URL, async (page) => {

@@ -1,19 +1,7 @@
-import { renderApp } from './render-app';
-import { advanceTime, openDeepLink, pressButton } from './user-actions';
-import { LOVED_ONE } from './voice';
+import { renderLovedOnePage } from './render-memorial';
+import { advanceTime, pressButton } from './user-actions';
 
 const POLL_INTERVAL_MS = 100;
-
-export function openLovedOnePage() {
-  return openDeepLink(`loved-one/${LOVED_ONE.id}`);
-}
-
-/** Launches a Premium install on the page of `LOVED_ONE`. */
-export async function renderLovedOnePage(options) {
-  const services = await renderApp({ billingMode: 'premium', lovedOnes: [LOVED_ONE], ...options });
-  await openLovedOnePage();
-  return services;
-}
 
 export async function openRecorder() {
   await pressButton('Add a memory');

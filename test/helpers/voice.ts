@@ -2,11 +2,10 @@ import { startRecording, stopRecording } from '@/application/voice/recording-ope
 import { listUnsavedTakes } from '@/application/voice/unsaved-takes';
 import { listMemoryItemPage } from '@/infrastructure/database/memory-item-repository';
 
-import { createLovedOne } from './records';
+import { LOVED_ONE, PAGE_LOCATION } from './memorial';
 import { createSeededRuntime } from './seeded-services';
 
-export const LOVED_ONE = createLovedOne();
-export const PAGE_LOCATION = { lovedOneId: LOVED_ONE.id, albumId: null };
+export { LOVED_ONE, PAGE_LOCATION };
 
 /** A Premium runtime that holds `LOVED_ONE`. */
 export function createVoiceRuntime(options) {

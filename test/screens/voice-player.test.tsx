@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getMediaFileUri } from '@/infrastructure/files/media-files';
 import { createVoiceMemory } from '@test/helpers/memorial-records';
 import { launchApp } from '@test/helpers/render-app';
+import { openLovedOnePage, renderLovedOnePage } from '@test/helpers/render-memorial';
 import { createSeededServices } from '@test/helpers/seeded-services';
 import { openDeepLink, pressButton, runAction, setAppState } from '@test/helpers/user-actions';
 import { LOVED_ONE } from '@test/helpers/voice';
-import { openLovedOnePage, renderLovedOnePage } from '@test/helpers/voice-actions';
 
 const VOICE_MEMORY = createVoiceMemory(LOVED_ONE.id, { durationSec: 40 });
 

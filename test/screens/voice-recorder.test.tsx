@@ -3,15 +3,18 @@ import { openSettings } from 'expo-linking';
 
 import { backgroundApp, LOCK_TITLE } from '@test/helpers/lock-actions';
 import { launchApp, restartApp } from '@test/helpers/render-app';
+import { openLovedOnePage, renderLovedOnePage } from '@test/helpers/render-memorial';
 import { pressButton, pressControl, runAction, setAppState } from '@test/helpers/user-actions';
 import { createVoiceRuntime, recordTake } from '@test/helpers/voice';
-import {
-  advanceRecording,
-  openLovedOnePage,
-  openRecorder,
-  renderLovedOnePage,
-  renderRecording,
-} from '@test/helpers/voice-actions';
+import { advanceRecording, openRecorder, renderRecording } from '@test/helpers/voice-actions';
+
+/** Launches the app in the review of a 4-second take and a 9-second take. */
+async function renderTwoTakes() {
+  const services = await renderRecording(4);
+  await pressButton('Record again');
+  await advanceRecording(services, 9);
+  await pressButton('Done');
+}
 
 describe('voice recorder', () => {
   it('stops at five minutes and keeps the take', async () => {
@@ -33,15 +36,23 @@ describe('voice recorder', () => {
   });
 
   it('saves the earlier take after recording again', async () => {
-    const services = await renderRecording(4);
-    await pressButton('Record again');
-    await advanceRecording(services, 9);
-    await pressButton('Done');
+    await renderTwoTakes();
 
     await pressControl('radio', 'Take 1');
     await pressButton('Save Take 1');
+    await pressButton('Keep only Take 1');
 
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:00 of 0:04' });
+    expect(screen.queryByText('Unsaved voice note')).toBeNull();
+  });
+
+  it('saves both takes when the writer keeps both', async () => {
+    await renderTwoTakes();
+
+    await pressButton('Save Take 2');
+    await pressButton('Keep both');
+
+    expect(screen.getAllByRole('button', { name: 'Play voice note' })).toHaveLength(2);
     expect(screen.queryByText('Unsaved voice note')).toBeNull();
   });
 

@@ -19,7 +19,7 @@ interface TakeReviewProps {
   /** Oldest first. The newest is selected by default. */
   takes: VoiceTake[];
   isSaving: boolean;
-  onSave: (take: VoiceTake) => void;
+  onSave: (take: VoiceTake, takeName: string) => void;
   onRecordAgain: () => void;
 }
 
@@ -66,7 +66,7 @@ export function TakeReview({ takes, isSaving, onSave, onRecordAgain }: TakeRevie
       <Button
         label={hasSeveralTakes ? `Save ${getTakeName(selectedTake)}` : 'Save voice note'}
         isBusy={isSaving}
-        onPress={() => onSave(selectedTake)}
+        onPress={() => onSave(selectedTake, getTakeName(selectedTake))}
       />
       <View style={styles.actions}>
         <Button
