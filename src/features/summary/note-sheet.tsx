@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Runtime } from '@/application/runtime/runtime';
 import { useOperation } from '@/application/runtime/use-operation';
@@ -58,7 +57,6 @@ export function NoteSheet({ storedNote, onClose }: NoteSheetProps): ReactNode {
         label="Note"
         placeholder="A question, or something that is hard to say out loud"
         multiline
-        style={styles.input}
       />
       <WrappingRow>
         {(form.formState.isDirty || storedNote !== '') && (
@@ -69,6 +67,3 @@ export function NoteSheet({ storedNote, onClose }: NoteSheetProps): ReactNode {
     </Sheet>
   );
 }
-
-// A long note scrolls inside the input, which keeps the caret above the keyboard.
-const styles = StyleSheet.create({ input: { minHeight: 120, maxHeight: 180 } });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '@/shared/overlay/modal-layer';
@@ -9,6 +9,7 @@ import { createStyleHook } from '@/shared/theme/theme';
 
 import { FocusedTitle } from './focused-title';
 import { IconBadge } from './icon-badge';
+import { ScrollEdge, useScrollOverflow } from './scroll-edge';
 import { Text } from './text';
 
 interface DialogProps extends Pick<DialogOptions, 'icon' | 'tone' | 'title' | 'message'> {
@@ -26,21 +27,34 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const { bottomOverflow, scrollViewProps } = useScrollOverflow(SPACING.xs);
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.surface}>
           <ScrollView
+            {...scrollViewProps}
+            tabIndex={0}
             bounces={false}
-            keyboardShouldPersistTaps="handled"
+            style={styles.contentScrollView}
             contentContainerStyle={styles.content}
           >
             <IconBadge icon={icon} tone={tone} />
-            <View style={styles.stack}>
+            <View style={styles.texts}>
               <FocusedTitle>{title}</FocusedTitle>
               {message !== undefined && <Text color="textSecondary">{message}</Text>}
             </View>
-            <View style={styles.stack}>{children}</View>
+          </ScrollView>
+          <ScrollEdge overflow={bottomOverflow} />
+          {/* At a large font scale the buttons stay visible while the message scrolls. */}
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.actionsScrollView, { maxHeight: windowHeight / 2 }]}
+            contentContainerStyle={styles.actions}
+          >
+            {children}
           </ScrollView>
         </View>
       </View>
@@ -66,6 +80,10 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: 18, padding: 22 },
-  stack: { gap: SPACING.sm },
+  // With a scroll view's default flexGrow of 1, Yoga stretches the surface to the window's height.
+  contentScrollView: { flexGrow: 0 },
+  actionsScrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: 18, padding: 22, paddingBottom: SPACING.xs },
+  texts: { gap: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: 22, paddingTop: 14 },
 }));

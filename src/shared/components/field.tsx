@@ -42,7 +42,8 @@ export const useFieldStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  multilineControl: { minHeight: 96 },
+  // Long text scrolls inside the input, which keeps the caret above the keyboard in a sheet.
+  multilineControl: { minHeight: 96, maxHeight: 180 },
   focusedControl: { borderColor: colors.accent },
   invalidControl: { borderColor: colors.danger },
 }));
