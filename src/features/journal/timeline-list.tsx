@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -19,6 +24,10 @@ interface TimelineListProps extends Pick<
   searchTerms?: readonly string[];
 }
 
+function getEntryId({ id }: TimelineEntry): string {
+  return id;
+}
+
 export function TimelineList({
   timeline,
   searchTerms,
@@ -32,6 +41,21 @@ export function TimelineList({
     if (isLoading) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [isLoading]);
 
+  // A stable identity lets the cells skip the render that each change of focus causes.
+  const renderEntry = useCallback(
+    ({ item, index }: ListRenderItemInfo<TimelineEntry>) => (
+      <>
+        {item.entryDate !== entries[index - 1]?.entryDate && (
+          <View style={styles.dayHeading}>
+            <DayHeading date={item.entryDate} />
+          </View>
+        )}
+        <TimelineRow entry={item} searchTerms={searchTerms} />
+      </>
+    ),
+    [entries, searchTerms],
+  );
+
   return (
     <>
       <ScrollEdge overflow={offsetY} />
@@ -39,17 +63,8 @@ export function TimelineList({
         {...listProps}
         ref={listRef}
         data={entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item, index }) => (
-          <>
-            {item.entryDate !== entries[index - 1]?.entryDate && (
-              <View style={styles.dayHeading}>
-                <DayHeading date={item.entryDate} />
-              </View>
-            )}
-            <TimelineRow entry={item} searchTerms={searchTerms} />
-          </>
-        )}
+        keyExtractor={getEntryId}
+        renderItem={renderEntry}
         contentContainerStyle={styles.content}
         // The default batch of 2 needs three layout passes to fill the viewport.
         overrideProps={{ initialDrawBatchSize: 6 }}
