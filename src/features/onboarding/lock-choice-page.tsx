@@ -36,14 +36,15 @@ export function LockChoicePage({ onBack }: { onBack: () => void }): ReactNode {
         <>
           <PageIndicator pageName="lock" />
           <Button
-            label="Turn on the lock"
-            onPress={() => completion.mutate({ lockEnabled: true })}
-          />
-          <Button
             label="Not now"
             tone="plain"
             isCompact
             onPress={() => completion.mutate({ lockEnabled: false })}
+          />
+          {/* Last, where a double tap on the previous page's Continue lands. */}
+          <Button
+            label="Turn on the lock"
+            onPress={() => completion.mutate({ lockEnabled: true })}
           />
         </>
       }
