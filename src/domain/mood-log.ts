@@ -6,7 +6,7 @@ import { timestampSchema } from './local-time';
 import { createTextSchema } from './text';
 
 export const MAX_EMOTION_COUNT = 5;
-export const MAX_MOOD_NOTE_LENGTH = 280;
+const MAX_MOOD_NOTE_LENGTH = 280;
 
 /** 1 is the hardest day. */
 export const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
