@@ -25,8 +25,10 @@ describe('drafts', () => {
   });
 
   it('withdraws "Draft saved" when the text changes', async () => {
-    await renderApp({ drafts: [createDraft()] });
+    const services = await renderApp({ drafts: [createDraft()] });
     await pressButton(/Continue your draft/);
+    await advanceTime(services, 5_000);
+    expect(screen.getByText('Draft saved')).toBeOnTheScreen();
 
     await typeText('Entry text', 'Changed text');
 
@@ -46,6 +48,16 @@ describe('drafts', () => {
       expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Last words typed');
     },
   );
+
+  it('does not call a reopened draft saved while it cannot be written', async () => {
+    const services = await renderApp({ drafts: [createDraft()] });
+    services.keyValueStore.isFull = true;
+
+    await pressButton(/Continue your draft/);
+    await advanceTime(services, 5_000);
+
+    expect(screen.queryByText('Draft saved')).toBeNull();
+  });
 
   it('lists the draft in Journal after the editor closes', async () => {
     await renderApp();

@@ -25,9 +25,10 @@ export interface DraftWriter<Values> extends DraftRules<Values> {
 export function createDraftWriter<Values>(
   options: DraftWriterOptions<Values>,
 ): DraftWriter<Values> {
-  const { hasSameContent, hasUnsavedContent } = options;
+  const { hasSameContent, hasUnsavedContent, initialDraft } = options;
   const enqueueTask = createTaskQueue();
-  let storedDraft = options.initialDraft;
+  // A reopened draft is written again: AsyncStorage on iOS also returns a value whose write failed.
+  let storedDraft = hasUnsavedContent(initialDraft) ? null : initialDraft;
   let isCommitted = false;
 
   return {
@@ -36,7 +37,7 @@ export function createDraftWriter<Values>(
 
     storeDraft: (draft) =>
       enqueueTask(async () => {
-        if (isCommitted || hasSameContent(draft, storedDraft)) return;
+        if (isCommitted || (storedDraft && hasSameContent(draft, storedDraft))) return;
         if (hasUnsavedContent(draft)) await options.writeDraft(draft);
         else await options.deleteDraft(draft);
         storedDraft = draft;

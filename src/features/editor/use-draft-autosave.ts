@@ -6,8 +6,8 @@ import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
 
 const AUTOSAVE_INTERVAL_MS = 5_000;
 
-/** `empty`: nothing needs a draft. `dirty`: the form differs from what is stored. */
-export type DraftStatus = 'empty' | 'dirty' | 'stored';
+/** `clean`: there is no change to store. `dirty`: the form differs from what is stored. */
+export type DraftStatus = 'clean' | 'dirty' | 'stored';
 
 export interface DraftAutosave {
   status: DraftStatus;
@@ -22,9 +22,7 @@ export function useDraftAutosave<Values extends FieldValues>(
   { getValues, subscribe }: UseFormReturn<Values>,
   writer: DraftWriter<Values>,
 ): DraftAutosave {
-  const getStoredStatus = (draft: Values): DraftStatus =>
-    writer.hasUnsavedContent(draft) ? 'stored' : 'empty';
-  const [status, setStatus] = useState(() => getStoredStatus(getValues()));
+  const [status, setStatus] = useState<DraftStatus>('clean');
   const [error, setError] = useState<unknown>(null);
 
   async function flushDraft(): Promise<boolean> {
@@ -37,7 +35,9 @@ export function useDraftAutosave<Values extends FieldValues>(
     }
     setError(null);
     // Text that was typed during the write keeps the status dirty.
-    if (writer.hasSameContent(draft, getValues())) setStatus(getStoredStatus(draft));
+    if (writer.hasSameContent(draft, getValues())) {
+      setStatus(writer.hasUnsavedContent(draft) ? 'stored' : 'clean');
+    }
     return true;
   }
 
