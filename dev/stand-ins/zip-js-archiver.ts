@@ -11,7 +11,7 @@ import {
 import { AppError } from '@/domain/app-error';
 import type { Archiver } from '@/infrastructure/archive/archiver';
 import type { FileSystem } from '@/infrastructure/files/file-system';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 
 import { getParentUri } from './memory-file-system';
 
@@ -86,7 +86,7 @@ export function createZipJsArchiver(fileSystem: ByteFileSystem): Archiver {
         const bytes = await entry
           .getData(new Uint8ArrayWriter(), { password, checkCrc32: true })
           .catch(throwReadError);
-        const uri = joinUri(outputDirectoryUri, entry.filename.replace(/^\.\//, ''));
+        const uri = appendUriPath(outputDirectoryUri, entry.filename.replace(/^\.\//, ''));
         await fileSystem.createDirectory(getParentUri(uri));
         await fileSystem.writeBytes(uri, bytes);
         onProgress?.((index + 1) / entries.length);

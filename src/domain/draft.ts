@@ -55,7 +55,7 @@ export function hasSameContent(first: Draft, second: Draft): boolean {
 }
 
 /** A new entry needs a draft once it has text; a saved one, once any field differs. */
-export function hasUnsavedContent(draft: Draft, savedEntry: Entry | null): boolean {
+export function hasUnsavedChanges(draft: Draft, savedEntry: Entry | null): boolean {
   if (savedEntry) return !hasSameContent(draft, createDraftFromEntry(savedEntry));
   return !isBlank(draft.title) || !isBlank(draft.body);
 }

@@ -39,7 +39,7 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).j
 const IGNORED_CHARACTERS = /[\u0300-\u036f]|\ufe0f|\u00ad|\u200b/g;
 
 /** Folds case, accents and typographic punctuation. A change needs a `search_text` migration. */
-export function normalizeSearchText(text: string): string {
+export function foldSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -50,7 +50,7 @@ export function normalizeSearchText(text: string): string {
 export function parseSearchTerms(query: string): string[] {
   return [
     ...new Set(
-      normalizeSearchText(query)
+      foldSearchText(query)
         .split(/[\s\0]+/)
         .filter(Boolean),
     ),
@@ -66,7 +66,7 @@ function findSourceIndex(text: string, normalizedIndex: number): number {
   let high = text.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (normalizeSearchText(text.slice(0, middle + 1)).length > normalizedIndex) high = middle;
+    if (foldSearchText(text.slice(0, middle + 1)).length > normalizedIndex) high = middle;
     else low = middle + 1;
   }
   return low;
@@ -85,7 +85,7 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
   if (terms.length === 0) return [{ text, isMatch: false }];
   const segments: TextSegment[] = [];
   let previousEnd = 0;
-  for (const match of normalizeSearchText(text).matchAll(createTermPattern(terms))) {
+  for (const match of foldSearchText(text).matchAll(createTermPattern(terms))) {
     const start = findSourceIndex(text, match.index);
     const end = findSourceIndex(text, match.index + match[0].length);
     segments.push({ text: text.slice(previousEnd, start), isMatch: false });
@@ -98,7 +98,7 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
 
 function findExcerptStart(text: string, terms: readonly string[]): number {
   if (terms.length === 0) return 0;
-  const normalizedIndex = normalizeSearchText(text).search(createTermPattern(terms));
+  const normalizedIndex = foldSearchText(text).search(createTermPattern(terms));
   const matchIndex = findSourceIndex(text, normalizedIndex);
   const contextIndex = matchIndex - EXCERPT_LEADING_CONTEXT_LENGTH;
   if (contextIndex <= 0) return 0;

@@ -16,7 +16,7 @@ import {
 } from '@/infrastructure/database/restore-undo-log-repository';
 import type { SqlExecutor } from '@/infrastructure/database/sql-database';
 import { truncateWriteAheadLog } from '@/infrastructure/database/sql-statements';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import { moveFileToMedia } from '@/infrastructure/files/media-files';
 import type { Clock } from '@/infrastructure/platform/clock';
 import { writeUnsavedRecords } from '@/infrastructure/storage/unsaved-records-repository';
@@ -79,7 +79,7 @@ export async function applyBackup(
   await insertUndoLog(database, { ...plan, mediaPaths, previousPreferences });
   try {
     await mapWithProgress(clock, mediaPaths, scaleProgress(options, 0, 0.3), (mediaPath) => {
-      const sourceUri = joinUri(backup.contentDirectoryUri, getMediaFileName(mediaPath));
+      const sourceUri = appendUriPath(backup.contentDirectoryUri, getMediaFileName(mediaPath));
       return moveFileToMedia(fileSystem, sourceUri, mediaPath);
     });
     await database.runTransaction(async (transaction) => {

@@ -13,7 +13,7 @@ import {
 import { normalizePassword } from '@/domain/backup/backup-password';
 import type { Timestamp } from '@/domain/local-time';
 import { assertFreeSpace, type FileSystem } from '@/infrastructure/files/file-system';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import { runInStagingDirectory } from '@/infrastructure/files/temporary-files';
 import { getCurrentTimestamp } from '@/infrastructure/platform/clock';
 import { scaleProgress, type TaskOptions } from '@/shared/async/task-options';
@@ -32,7 +32,7 @@ async function writeJsonFile(
   name: string,
   value: unknown,
 ): Promise<ManifestFile> {
-  const uri = joinUri(directoryUri, name);
+  const uri = appendUriPath(directoryUri, name);
   await fileSystem.writeTextFile(uri, JSON.stringify(value));
   const md5 = await fileSystem.computeMd5(uri);
   return { name, sizeBytes: (await fileSystem.getFileSize(uri)) ?? 0, md5 };
@@ -86,7 +86,7 @@ export async function createBackup(
       password: normalizePassword(password),
       sourceUris: [
         ...[manifestFile, recordsFile, ...entryFiles].map(({ name }) =>
-          joinUri(directoryUri, name),
+          appendUriPath(directoryUri, name),
         ),
         ...mediaFiles.map(({ uri }) => uri),
       ],

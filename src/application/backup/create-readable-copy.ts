@@ -4,7 +4,7 @@ import type { JournalContent } from '@/domain/backup/journal-records';
 import type { CalendarDate } from '@/domain/calendar-date';
 import type { Html } from '@/domain/html';
 import { assertFreeSpace } from '@/infrastructure/files/file-system';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import { getMediaFileUri } from '@/infrastructure/files/media-files';
 import { runInStagingDirectory } from '@/infrastructure/files/temporary-files';
 import { getCurrentDate } from '@/infrastructure/platform/clock';
@@ -47,7 +47,7 @@ export async function createReadableCopy(
   return runInStagingDirectory(fileSystem, async (directoryUri) => {
     let pageBytes = 0;
     for (const { fileName, page } of pages) {
-      const uri = joinUri(directoryUri, fileName);
+      const uri = appendUriPath(directoryUri, fileName);
       await fileSystem.writeTextFile(uri, page.markup);
       pageBytes += (await fileSystem.getFileSize(uri)) ?? 0;
     }
@@ -55,10 +55,10 @@ export async function createReadableCopy(
     await assertFreeSpace(fileSystem, pageBytes + 2 * sumSizeBytes(mediaFiles));
 
     await mapWithProgress(clock, mediaCopies, scaleProgress(options, 0.1, 0.5), async (copy) => {
-      const parentUri = joinUri(directoryUri, copy.directoryName);
+      const parentUri = appendUriPath(directoryUri, copy.directoryName);
       await fileSystem.createDirectory(parentUri);
       const sourceUri = getMediaFileUri(fileSystem, copy.mediaPath);
-      await fileSystem.copyFile(sourceUri, joinUri(parentUri, copy.fileName));
+      await fileSystem.copyFile(sourceUri, appendUriPath(parentUri, copy.fileName));
     });
     const archive = await stageArchive(runtime, 'Rosemary journal', {
       ...scaleProgress(options, 0.5, 1),

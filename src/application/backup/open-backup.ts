@@ -3,7 +3,7 @@ import { AppError, getErrorCode } from '@/domain/app-error';
 import type { Manifest } from '@/domain/backup/backup-format';
 import { normalizePassword } from '@/domain/backup/backup-password';
 import type { JournalRecords } from '@/domain/backup/journal-records';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import { discardStagingDirectory } from '@/infrastructure/files/temporary-files';
 import { scaleProgress, type TaskOptions } from '@/shared/async/task-options';
 
@@ -32,12 +32,12 @@ export async function openBackup(
 ): Promise<OpenedBackup> {
   const { archiver, fileSystem } = runtime;
   const { archiveUri, manifestPath } = backup;
-  const outputDirectoryUri = joinUri(backup.directoryUri, 'content');
+  const outputDirectoryUri = appendUriPath(backup.directoryUri, 'content');
   const contentDirectoryUri = manifestPath
     .split('/')
     .slice(0, -1)
     .filter((segment) => segment !== '.')
-    .reduce((uri, segment) => joinUri(uri, segment), outputDirectoryUri);
+    .reduce((uri, segment) => appendUriPath(uri, segment), outputDirectoryUri);
   const extraction = {
     outputDirectoryUri,
     password: backup.isEncrypted ? normalizePassword(password) : undefined,

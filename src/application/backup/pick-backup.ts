@@ -4,7 +4,7 @@ import { findManifestPath } from '@/domain/backup/archive-paths';
 import { MAX_JSON_FILE_BYTES, sumSizeBytes } from '@/domain/backup/backup-format';
 import type { PickedDocument } from '@/infrastructure/files/document-picker';
 import { assertFreeSpace } from '@/infrastructure/files/file-system';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import {
   createStagingDirectory,
   discardStagingDirectory,
@@ -58,7 +58,7 @@ async function stageBackup(runtime: Runtime, file: PickedDocument): Promise<Pick
   try {
     const inspection = await inspectArchive(runtime, file);
     directoryUri = await createStagingDirectory(fileSystem);
-    const archiveUri = joinUri(directoryUri, 'backup.zip');
+    const archiveUri = appendUriPath(directoryUri, 'backup.zip');
     await fileSystem.moveFile(file.uri, archiveUri);
     return { ...inspection, directoryUri, archiveUri, name: file.name, sizeBytes: file.sizeBytes };
   } catch (error) {

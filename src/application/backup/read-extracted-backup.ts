@@ -8,14 +8,14 @@ import {
   MANIFEST_FILE_NAME,
   type ManifestFile,
   parseBackupJson,
-  parseManifest,
+  parseManifestJson,
   parseRecords,
   recordsFileSchema,
 } from '@/domain/backup/backup-format';
 import type { JournalRecords } from '@/domain/backup/journal-records';
 import { assertRecordIntegrity } from '@/domain/backup/record-integrity';
 import type { FileSystem } from '@/infrastructure/files/file-system';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import { scaleProgress, type TaskOptions } from '@/shared/async/task-options';
 
 import { mapWithProgress } from './task-steps';
@@ -26,7 +26,7 @@ async function locateFile(
   directoryUri: string,
   name: string,
 ): Promise<string> {
-  const uri = joinUri(directoryUri, name);
+  const uri = appendUriPath(directoryUri, name);
   if ((await fileSystem.getFileSize(uri)) === null) {
     throw new AppError('DamagedBackup', `${name} is missing from the archive`);
   }
@@ -65,7 +65,7 @@ export async function readManifest(
   directoryUri: string,
 ): Promise<Manifest> {
   const uri = await locateFile(fileSystem, directoryUri, MANIFEST_FILE_NAME);
-  return parseManifest(await fileSystem.readTextFile(uri));
+  return parseManifestJson(await fileSystem.readTextFile(uri));
 }
 
 /** Checks every file that the manifest names, media included, and returns the records. */

@@ -4,7 +4,7 @@ import { getSettings } from '@/application/settings/settings';
 import { AppError } from '@/domain/app-error';
 import type { CreateArchiveOptions } from '@/infrastructure/archive/archiver';
 import type { ExportedFile } from '@/infrastructure/files/file-exporter';
-import { joinUri } from '@/infrastructure/files/file-uri';
+import { appendUriPath } from '@/infrastructure/files/file-uri';
 import {
   createStagingDirectory,
   discardStagingDirectory,
@@ -38,7 +38,7 @@ export async function stageArchive(
 ): Promise<StagedArchive> {
   const name = `${title} ${getCurrentDate(clock)}.zip`;
   const directoryUri = await createStagingDirectory(fileSystem);
-  const uri = joinUri(directoryUri, name);
+  const uri = appendUriPath(directoryUri, name);
   try {
     await archiver.createArchive(uri, options);
     const sizeBytes = await fileSystem.getFileSize(uri);

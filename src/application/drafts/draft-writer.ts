@@ -2,7 +2,7 @@ import { createTaskQueue } from '@/shared/async/task-queue';
 
 interface DraftRules<Values> {
   hasSameContent(first: Values, second: Values): boolean;
-  hasUnsavedContent(draft: Values): boolean;
+  hasUnsavedChanges(draft: Values): boolean;
 }
 
 interface DraftWriterOptions<Values> extends DraftRules<Values> {
@@ -25,20 +25,20 @@ export interface DraftWriter<Values> extends DraftRules<Values> {
 export function createDraftWriter<Values>(
   options: DraftWriterOptions<Values>,
 ): DraftWriter<Values> {
-  const { hasSameContent, hasUnsavedContent, initialDraft } = options;
+  const { hasSameContent, hasUnsavedChanges, initialDraft } = options;
   const enqueueTask = createTaskQueue();
   // A reopened draft is written again: AsyncStorage on iOS also returns a value whose write failed.
-  let storedDraft = hasUnsavedContent(initialDraft) ? null : initialDraft;
+  let storedDraft = hasUnsavedChanges(initialDraft) ? null : initialDraft;
   let isCommitted = false;
 
   return {
     hasSameContent,
-    hasUnsavedContent,
+    hasUnsavedChanges,
 
     storeDraft: (draft) =>
       enqueueTask(async () => {
         if (isCommitted || (storedDraft && hasSameContent(draft, storedDraft))) return;
-        if (hasUnsavedContent(draft)) await options.writeDraft(draft);
+        if (hasUnsavedChanges(draft)) await options.writeDraft(draft);
         else await options.deleteDraft(draft);
         storedDraft = draft;
         options.onDraftChange();

@@ -1,6 +1,6 @@
 import { createDraftWriter, type DraftWriter } from '@/application/drafts/draft-writer';
 import type { Runtime } from '@/application/runtime/runtime';
-import { type Draft, hasSameContent, hasUnsavedContent } from '@/domain/draft';
+import { type Draft, hasSameContent, hasUnsavedChanges } from '@/domain/draft';
 import { getCurrentTimestamp } from '@/infrastructure/platform/clock';
 import { deleteDraft, writeDraft } from '@/infrastructure/storage/draft-repository';
 
@@ -16,7 +16,7 @@ export function createEntryDraftWriter(
   return createDraftWriter<Draft>({
     initialDraft,
     hasSameContent,
-    hasUnsavedContent: (draft) => hasUnsavedContent(draft, savedEntry),
+    hasUnsavedChanges: (draft) => hasUnsavedChanges(draft, savedEntry),
     writeDraft: (draft) =>
       writeDraft(keyValueStore, { ...draft, updatedAt: getCurrentTimestamp(clock) }),
     deleteDraft: (draft) => deleteDraft(keyValueStore, draft.id),

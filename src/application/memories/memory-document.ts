@@ -60,7 +60,7 @@ export function createMemoryDraftWriter(
   return createDraftWriter({
     initialDraft,
     hasSameContent: hasSameMemoryContent,
-    hasUnsavedContent: (draft) => hasUnsavedMemoryContent(draft, savedItem),
+    hasUnsavedChanges: (draft) => hasUnsavedMemoryContent(draft, savedItem),
     writeDraft: (draft) => writeMemoryDraft(keyValueStore, draft),
     deleteDraft: (draft) => deleteMemoryDraft(keyValueStore, draft),
     saveRecord: (draft) => saveTextMemory(runtime, draft),

@@ -66,7 +66,7 @@ export function parseBackupJson(text: string): unknown {
 }
 
 /** Checks the version first, because a newer manifest can have any other shape. */
-export function parseManifest(text: string): Manifest {
+export function parseManifestJson(text: string): Manifest {
   const value = parseBackupJson(text);
   const formatVersion = versionSchema.safeParse(value).data?.formatVersion;
   if (formatVersion !== undefined && formatVersion > BACKUP_FORMAT_VERSION) {

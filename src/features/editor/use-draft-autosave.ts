@@ -36,7 +36,7 @@ export function useDraftAutosave<Values extends FieldValues>(
     setError(null);
     // Text that was typed during the write keeps the status dirty.
     if (writer.hasSameContent(draft, getValues())) {
-      setStatus(writer.hasUnsavedContent(draft) ? 'stored' : 'clean');
+      setStatus(writer.hasUnsavedChanges(draft) ? 'stored' : 'clean');
     }
     return true;
   }

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/shared/components/text';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/shared/theme/metrics';
+import { OVERLAY_SHADOW, RADIUS, SPACING } from '@/shared/theme/metrics';
 import { createStyleHook, useColors } from '@/shared/theme/theme';
 
 /** Floats at the bottom of a screen without blocking it. */
@@ -34,7 +34,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: OVERLAY_SHADOW,
     pointerEvents: 'none',
   },
 }));

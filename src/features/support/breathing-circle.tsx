@@ -17,18 +17,18 @@ import { createStyleHook } from '@/shared/theme/theme';
 import type { BreathingPhase } from './use-breathing-cycle';
 
 const CIRCLE_SIZE = 208;
-const MIN_SCALE = 0.68;
+const EXHALED_SCALE = 0.68;
 
 /** Grows with each inhale. With Reduce Motion only the instruction changes. */
 export function BreathingCircle({ phase }: { phase: BreathingPhase | undefined }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useIsMotionReduced();
-  const scale = useSharedValue(MIN_SCALE);
+  const scale = useSharedValue(EXHALED_SCALE);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
     scale.set(
-      withTiming(phase?.isInhale && !isMotionReduced ? 1 : MIN_SCALE, {
+      withTiming(phase?.isInhale && !isMotionReduced ? 1 : EXHALED_SCALE, {
         duration: phase?.durationMs ?? TRANSITION_DURATION_MS,
         easing: Easing.inOut(Easing.sin),
         // Reanimated's own handling would jump between the two sizes.

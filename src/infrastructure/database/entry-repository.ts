@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/domain/calendar-date';
 import type { Entry } from '@/domain/entry';
 import type { Timestamp } from '@/domain/local-time';
-import { normalizeSearchText } from '@/domain/search';
+import { foldSearchText } from '@/domain/search';
 
 import type { SqlExecutor } from './sql-database';
 import {
@@ -33,7 +33,7 @@ function serializeEntry(entry: Entry): IdentifiedRow {
     loved_one_id: entry.lovedOneId,
     mood_log_id: entry.moodLogId,
     title: entry.title,
-    search_text: normalizeSearchText(`${entry.title}\n${entry.body}`),
+    search_text: foldSearchText(`${entry.title}\n${entry.body}`),
     body: entry.body,
   };
 }

@@ -12,7 +12,7 @@ PRAGMA foreign_keys = ON;
 PRAGMA secure_delete = ON;
 `;
 
-async function migrateDatabase(
+async function applyMigrations(
   database: SqlDatabase,
   migrations: readonly string[],
 ): Promise<void> {
@@ -40,7 +40,7 @@ export async function initializeDatabase(
 ): Promise<SqlDatabase> {
   const database = createQueuedDatabase(connection);
   try {
-    await migrateDatabase(database, migrations);
+    await applyMigrations(database, migrations);
     return database;
   } catch (error) {
     await database.closeConnection();

@@ -6,7 +6,7 @@ import { createDeviceFileSystem } from './device-file-system';
 import { classifyWriteError } from './device-write-error';
 import type { ExportedFile, FileExporter, SaveFileOptions } from './file-exporter';
 import { assertFileExists, type FileSystem } from './file-system';
-import { joinUri } from './file-uri';
+import { appendUriPath } from './file-uri';
 import { getSharedCopyDirectoryUri } from './temporary-files';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
@@ -91,7 +91,7 @@ async function stageUnderExportName(
 ): Promise<string> {
   if (new File(uri).name === name) return uri;
   const directoryUri = getSharedCopyDirectoryUri(fileSystem, uri);
-  const stagedUri = joinUri(directoryUri, name);
+  const stagedUri = appendUriPath(directoryUri, name);
   await fileSystem.createDirectory(directoryUri);
   await fileSystem.deleteFile(stagedUri);
   await fileSystem.copyFile(uri, stagedUri);

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { CACHE_URI, disk, DOCUMENT_URI, resetDisk } from '@test/mocks/expo-file-system.mock';
 
 import { createDeviceFileSystem } from './device-file-system';
-import { joinUri } from './file-uri';
+import { appendUriPath } from './file-uri';
 
 jest.mock('expo-file-system', () =>
   jest.requireActual('@test/mocks/expo-file-system.mock').loadExpoFileSystem(),
@@ -44,7 +44,7 @@ it.each([
 });
 
 it('lists direct children with decoded names', async () => {
-  await fileSystem.writeTextFile(joinUri(DOCUMENT_URI, '100% é #1.txt'), '');
+  await fileSystem.writeTextFile(appendUriPath(DOCUMENT_URI, '100% é #1.txt'), '');
   await fileSystem.createDirectory(`${DOCUMENT_URI}/parent/child`);
 
   expect(await fileSystem.listDirectory(DOCUMENT_URI)).toEqual([

@@ -10,7 +10,7 @@ export interface DirectoryEntry {
 }
 
 /**
- * File operations on the app's own `file://` URIs. Build a URI with `joinUri`; a directory URI has
+ * File operations on the app's own `file://` URIs. Build a URI with `appendUriPath`; a directory URI has
  * no trailing slash. A write needs its parent directory to exist, and rejects with `StorageFull`
  * when space runs out.
  */

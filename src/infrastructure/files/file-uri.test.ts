@@ -1,11 +1,11 @@
-import { getFileExtension, joinUri } from './file-uri';
+import { getFileExtension, appendUriPath } from './file-uri';
 
 it('encodes each segment of a joined path', () => {
-  expect(joinUri('file:///root', 'a b/50%?#.txt')).toBe('file:///root/a%20b/50%25%3F%23.txt');
+  expect(appendUriPath('file:///root', 'a b/50%?#.txt')).toBe('file:///root/a%20b/50%25%3F%23.txt');
 });
 
 it.each(['', '.', '../secret', 'a/../../secret', '/absolute'])('refuses to join %p', (path) => {
-  expect(() => joinUri('file:///root', path)).toThrow(RangeError);
+  expect(() => appendUriPath('file:///root', path)).toThrow(RangeError);
 });
 
 it.each([

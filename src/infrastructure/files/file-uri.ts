@@ -1,5 +1,5 @@
 /** Appends an unencoded, slash-separated `relativePath`, which cannot leave `directoryUri`. */
-export function joinUri(directoryUri: string, relativePath: string): string {
+export function appendUriPath(directoryUri: string, relativePath: string): string {
   const segments = relativePath.split('/');
   if (segments.some((segment) => ['', '.', '..'].includes(segment))) {
     throw new RangeError('relativePath must not contain an empty, "." or ".." segment');

@@ -3,16 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import { JOURNAL_DIRECTORY, MEDIA_DIRECTORY, mediaPathSchema } from '@/domain/media-path';
 
 import type { FileSystem } from './file-system';
-import { getFileExtension, joinUri } from './file-uri';
+import { getFileExtension, appendUriPath } from './file-uri';
 import { getSharedCopyDirectoryUri } from './temporary-files';
 
 export function getJournalDirectoryUri(fileSystem: FileSystem): string {
-  return joinUri(fileSystem.documentDirectoryUri, JOURNAL_DIRECTORY);
+  return appendUriPath(fileSystem.documentDirectoryUri, JOURNAL_DIRECTORY);
 }
 
 /** Resolves `mediaPath` for file operations and sharing. */
 export function getMediaFileUri(fileSystem: FileSystem, mediaPath: string): string {
-  return joinUri(fileSystem.documentDirectoryUri, mediaPath);
+  return appendUriPath(fileSystem.documentDirectoryUri, mediaPath);
 }
 
 /** Resolves `mediaPath` for expo-image and expo-audio. */
@@ -21,7 +21,7 @@ export function getLoadableMediaUri(fileSystem: FileSystem, mediaPath: string): 
 }
 
 function getMediaDirectoryUri(fileSystem: FileSystem): string {
-  return joinUri(fileSystem.documentDirectoryUri, MEDIA_DIRECTORY);
+  return appendUriPath(fileSystem.documentDirectoryUri, MEDIA_DIRECTORY);
 }
 
 export function createMediaDirectory(fileSystem: FileSystem): Promise<void> {

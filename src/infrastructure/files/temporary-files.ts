@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { FileSystem } from './file-system';
-import { joinUri } from './file-uri';
+import { appendUriPath } from './file-uri';
 
 const STAGING_DIRECTORY = 'staging';
 
@@ -22,7 +22,7 @@ const PICKER_ENTRY_PATTERN = /-Inbox$|NSItemProvider/;
 
 /** Creates an empty directory that `deleteTemporaryFiles` covers, and returns its URI. */
 export async function createStagingDirectory(fileSystem: FileSystem): Promise<string> {
-  const uri = joinUri(fileSystem.cacheDirectoryUri, `${STAGING_DIRECTORY}/${randomUUID()}`);
+  const uri = appendUriPath(fileSystem.cacheDirectoryUri, `${STAGING_DIRECTORY}/${randomUUID()}`);
   await fileSystem.createDirectory(uri);
   return uri;
 }
@@ -30,7 +30,7 @@ export async function createStagingDirectory(fileSystem: FileSystem): Promise<st
 /** Returns the staging directory for the renamed copy of `sourceUri` that a share sheet reads. */
 export function getSharedCopyDirectoryUri(fileSystem: FileSystem, sourceUri: string): string {
   const sourceName = sourceUri.slice(sourceUri.lastIndexOf('/') + 1);
-  return joinUri(fileSystem.cacheDirectoryUri, `${STAGING_DIRECTORY}/shared-${sourceName}`);
+  return appendUriPath(fileSystem.cacheDirectoryUri, `${STAGING_DIRECTORY}/shared-${sourceName}`);
 }
 
 /** Never rejects: the next launch repeats a deletion that fails. */
@@ -53,7 +53,7 @@ export async function runInStagingDirectory<Result>(
 
 /** Deletes the app's own staged files, and leaves the copies that a pending photo pick needs. */
 export function deleteStagedFiles(fileSystem: FileSystem): Promise<void> {
-  return fileSystem.deleteDirectory(joinUri(fileSystem.cacheDirectoryUri, STAGING_DIRECTORY));
+  return fileSystem.deleteDirectory(appendUriPath(fileSystem.cacheDirectoryUri, STAGING_DIRECTORY));
 }
 
 /** Returns an unused file URI that `deleteTemporaryFiles` covers. Its parent directory exists. */
@@ -61,9 +61,9 @@ export async function createStagingFileUri(
   fileSystem: FileSystem,
   extension: string,
 ): Promise<string> {
-  const directoryUri = joinUri(fileSystem.cacheDirectoryUri, STAGING_DIRECTORY);
+  const directoryUri = appendUriPath(fileSystem.cacheDirectoryUri, STAGING_DIRECTORY);
   await fileSystem.createDirectory(directoryUri);
-  return joinUri(directoryUri, `${randomUUID()}.${extension}`);
+  return appendUriPath(directoryUri, `${randomUUID()}.${extension}`);
 }
 
 async function deletePickerCopies(fileSystem: FileSystem): Promise<void> {
@@ -84,7 +84,7 @@ async function deletePickerCopies(fileSystem: FileSystem): Promise<void> {
 export async function deleteTemporaryFiles(fileSystem: FileSystem): Promise<void> {
   await Promise.all([
     ...PRIVATE_CACHE_DIRECTORIES.map((name) =>
-      fileSystem.deleteDirectory(joinUri(fileSystem.cacheDirectoryUri, name)),
+      fileSystem.deleteDirectory(appendUriPath(fileSystem.cacheDirectoryUri, name)),
     ),
     deletePickerCopies(fileSystem),
   ]);

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalLayer } from '@/shared/overlay/modal-layer';
 import type { DialogOptions } from '@/shared/overlay/overlay-context';
-import { FLOATING_SHADOW, SPACING } from '@/shared/theme/metrics';
+import { OVERLAY_SHADOW, SPACING } from '@/shared/theme/metrics';
 import { createStyleHook } from '@/shared/theme/theme';
 
 import { FocusedTitle } from './focused-title';
@@ -78,7 +78,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: OVERLAY_SHADOW,
   },
   // With a scroll view's default flexGrow of 1, Yoga stretches the surface to the window's height.
   contentScrollView: { flexGrow: 0 },

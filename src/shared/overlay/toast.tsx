@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/shared/components/text';
 import { useAnnouncement } from '@/shared/hooks/use-announcement';
-import { FLOATING_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
+import { OVERLAY_SHADOW, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/shared/theme/metrics';
 import { createStyleHook } from '@/shared/theme/theme';
 
 const TOAST_DURATION_MS = 3_000;
@@ -59,6 +59,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: 11,
     borderRadius: RADIUS.hero,
     backgroundColor: colors.toast,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: OVERLAY_SHADOW,
   },
 }));

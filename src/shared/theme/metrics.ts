@@ -11,4 +11,4 @@ export const HERO_CORNERS = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const TRANSITION_DURATION_MS = 220;
-export const FLOATING_SHADOW = '0 8px 28px rgba(0, 0, 0, 0.18)';
+export const OVERLAY_SHADOW = '0 8px 28px rgba(0, 0, 0, 0.18)';

@@ -24,7 +24,7 @@ export function getSwipeTargetIndex({
   return Math.min(Math.max(index - Math.sign(projectedX), 0), pageCount - 1);
 }
 
-export const MAX_SCALE = 5;
+export const MAX_ZOOM = 5;
 
 /** `x` and `y` translate the photo's center from the viewport's center. */
 export interface Zoom {
@@ -57,7 +57,7 @@ export function scaleZoom(
   viewport: Viewport,
 ): Zoom {
   'worklet';
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_ZOOM);
   const focusX = focus.x - viewport.width / 2;
   const focusY = focus.y - viewport.height / 2;
   const ratio = scale / zoom.scale;

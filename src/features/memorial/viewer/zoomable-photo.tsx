@@ -19,7 +19,7 @@ import { clampZoom, scaleZoom } from './viewer-geometry';
 export const VIEWER_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 const IDENTITY_ZOOM = { scale: 1, x: 0, y: 0 };
-const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_ZOOM = 2.5;
 
 interface ZoomablePhotoProps {
   photo: PhotoItem;
@@ -65,7 +65,7 @@ export function ZoomablePhoto({
     .onEnd(({ x, y }, isRecognized) => {
       if (!isRecognized) return;
       if (!isZoomed) {
-        const targetZoom = scaleZoom(IDENTITY_ZOOM, DOUBLE_TAP_SCALE, { x, y }, viewport);
+        const targetZoom = scaleZoom(IDENTITY_ZOOM, DOUBLE_TAP_ZOOM, { x, y }, viewport);
         zoom.set(withTiming({ ...targetZoom }, VIEWER_TIMING));
       }
       scheduleOnRN(onZoomChange, !isZoomed);
