@@ -20,7 +20,8 @@ export function TabHeader({
     <View style={styles.header}>
       <View style={styles.texts}>
         <Text variant="eyebrow" color="accent" maxFontSizeMultiplier={1.2}>
-          {eyebrow}
+          {/* A no-break space keeps the day of a date from wrapping alone. */}
+          {eyebrow.replace(/ (?=\d+$)/, '\u00a0')}
         </Text>
         <Text role="heading" variant="display">
           {title}
