@@ -14,6 +14,8 @@ const initialUrl = location.href;
 const parameters = readPreviewParameters();
 clearUrlParameters();
 
+document.body.classList.toggle('framed', window.parent !== window);
+
 // Skia reads the CanvasKit global when it is imported, so the app is imported afterwards.
 const PreviewApp = lazy(async () => {
   performance.mark('canvaskit:start');

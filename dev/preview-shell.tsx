@@ -1,8 +1,6 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { type PreviewParameters, SEED_NAMES, STAND_IN_MODES } from './preview-parameters';
-
-const COLOR_SCHEMES = ['system', 'light', 'dark'];
 
 interface SelectControlProps {
   name: string;
@@ -35,17 +33,13 @@ interface PreviewShellProps {
 /** Shows the app in a phone-sized frame, beside controls that set its query parameters. */
 export function PreviewShell({ initialUrl, parameters }: PreviewShellProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const [colorScheme, setColorScheme] = useState('system');
 
   function reloadFrame(name: string, value: string): void {
     frameRef.current?.contentWindow?.location.assign(`/?${name}=${value}`);
   }
 
   return (
-    <div
-      className="shell"
-      style={{ colorScheme: colorScheme === 'system' ? 'light dark' : colorScheme }}
-    >
+    <div className="shell">
       <iframe ref={frameRef} title="Rosemary" src={initialUrl} />
       <form className="controls">
         <h1>Rosemary preview</h1>
@@ -63,12 +57,6 @@ export function PreviewShell({ initialUrl, parameters }: PreviewShellProps): Rea
             onChange={(value) => reloadFrame(name, value)}
           />
         ))}
-        <SelectControl
-          name="phone theme"
-          options={COLOR_SCHEMES}
-          defaultValue={colorScheme}
-          onChange={setColorScheme}
-        />
       </form>
     </div>
   );

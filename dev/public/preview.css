@@ -88,3 +88,9 @@ textarea {
   border-radius: 8px;
   font: inherit;
 }
+
+/* The frame has rounded corners, so it reports safe area insets as a phone does. */
+.framed > [style*='safe-area-inset-top'] {
+  padding-top: 24px !important;
+  padding-bottom: 16px !important;
+}
