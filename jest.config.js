@@ -39,7 +39,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1GB',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('ios', ['<rootDir>/{src,test,dev,plugins,scripts}/**/*.test.{ts,tsx}']),
     // Android repeats the tests whose subject can differ by platform.
