@@ -33,15 +33,15 @@ function recordStream(stream: MediaStream, fileSystem: BrowserFileSystem): Recor
       durationMs: getDurationMs(),
       levelDb: readPeakLevelDb(analyser),
     }),
-    pause() {
+    pauseRecording() {
       durationAtPauseMs = getDurationMs();
       recorder.pause();
     },
-    resume() {
+    resumeRecording() {
       resumedAtMs = performance.now();
       recorder.resume();
     },
-    async stop() {
+    async stopRecording() {
       const durationMs = getDurationMs();
       const { data } = await new Promise<BlobEvent>((resolve) => {
         recorder.ondataavailable = resolve;

@@ -24,11 +24,11 @@ class FakePlayback implements Playback {
     this.listener = listener;
   }
 
-  play() {
+  startPlayback() {
     this.emitStatus('playing');
   }
 
-  pause() {
+  pausePlayback() {
     this.emitStatus('paused');
   }
 
@@ -36,7 +36,7 @@ class FakePlayback implements Playback {
     this.positionSec = positionSec;
   }
 
-  release() {
+  releasePlayback() {
     this.state = 'released';
   }
 }

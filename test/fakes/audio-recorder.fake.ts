@@ -36,15 +36,15 @@ class FakeRecording implements Recording {
     this.state = state;
   }
 
-  pause() {
+  pauseRecording() {
     this.setState('paused');
   }
 
-  resume() {
+  resumeRecording() {
     this.setState('recording');
   }
 
-  async stop() {
+  async stopRecording() {
     this.setState('stopped');
     const uri = this.fileSystem.seedFile(
       `${this.fileSystem.cacheDirectoryUri}/ExpoAudio/recording.m4a`,

@@ -91,7 +91,7 @@ const memorial = fc.tuple(id, id).chain(([lovedOneId, albumId]) => {
 export const journalArbitrary = fc
   .tuple(fc.array(memorial, { maxLength: 2 }), moodLogs)
   .chain(([memorials, logs]) => {
-    const collect = (key) => fc.constant(memorials.flatMap((records) => records[key]));
+    const collectRecords = (key) => fc.constant(memorials.flatMap((records) => records[key]));
     const entryFields = {
       id,
       createdAt: timestamp,
@@ -104,11 +104,11 @@ export const journalArbitrary = fc
       lovedOneId: createOptional(memorials.map(({ lovedOnes }) => lovedOnes.id)),
     };
     return fc.record({
-      lovedOnes: collect('lovedOnes'),
-      albums: collect('albums'),
-      memoryItems: collect('memoryItems'),
-      memoryDrafts: collect('memoryDrafts'),
-      voiceTakes: collect('voiceTakes'),
+      lovedOnes: collectRecords('lovedOnes'),
+      albums: collectRecords('albums'),
+      memoryItems: collectRecords('memoryItems'),
+      memoryDrafts: collectRecords('memoryDrafts'),
+      voiceTakes: collectRecords('voiceTakes'),
       moodLogs: fc.constant(logs),
       entries: createList({ ...entryFields, moodLog: createOptional(logs) }).map((entries) =>
         entries.map(({ moodLog, ...entry }) => ({

@@ -26,7 +26,7 @@ describe('voice recorder', () => {
 
   it('continues the same take after a call', async () => {
     const services = await renderRecording(4);
-    services.audioRecorder.recording.pause();
+    services.audioRecorder.recording.pauseRecording();
     await advanceRecording(services, 30);
 
     await pressButton('Resume');

@@ -37,7 +37,7 @@ export function createPlaybackStore({ audioPlayer, fileSystem }: Services): Play
   return createStore<PlaybackState>((setState, getState) => {
     function releasePlayback(): void {
       currentLoadId += 1;
-      playback?.release();
+      playback?.releasePlayback();
       playback = null;
       setState({ isPlaying: false });
     }
@@ -73,11 +73,11 @@ export function createPlaybackStore({ audioPlayer, fileSystem }: Services): Play
         if (!playback) {
           const uri = getLoadableMediaUri(fileSystem, filePath);
           const loadedPlayback = await audioPlayer.loadFile(uri, getState().positionSec);
-          if (loadId !== currentLoadId) return loadedPlayback.release();
+          if (loadId !== currentLoadId) return loadedPlayback.releasePlayback();
           playback = loadedPlayback;
           playback.addStatusListener(handleStatus);
         }
-        playback.play();
+        playback.startPlayback();
       } catch {
         if (loadId === currentLoadId) failPlayback();
       }
@@ -95,7 +95,7 @@ export function createPlaybackStore({ audioPlayer, fileSystem }: Services): Play
       },
       pausePlayback() {
         if (!playback) return releasePlayback();
-        playback.pause();
+        playback.pausePlayback();
         setState({ isPlaying: false });
       },
     };

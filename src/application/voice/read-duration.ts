@@ -4,6 +4,6 @@ import type { Runtime } from '@/application/runtime/runtime';
 export async function readDurationSec(runtime: Runtime, uri: string): Promise<number | null> {
   const playback = await runtime.audioPlayer.loadFile(runtime.fileSystem.getLoadableUri(uri));
   const { durationSec } = playback;
-  playback.release();
+  playback.releasePlayback();
   return durationSec === null ? null : Math.max(1, Math.round(durationSec));
 }

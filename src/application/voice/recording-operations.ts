@@ -51,14 +51,14 @@ export function startRecording(runtime: Runtime, location: MemoryLocation): Prom
 export function pauseRecording({ recordingStore }: Runtime): void {
   const { phase, session } = recordingStore.getState();
   if (phase !== 'recording') return;
-  session?.recording.pause();
+  session?.recording.pauseRecording();
   recordingStore.setState({ phase: 'paused' });
 }
 
 export function resumeRecording({ recordingStore }: Runtime): void {
   const { phase, session } = recordingStore.getState();
   if (phase !== 'paused') return;
-  session?.recording.resume();
+  session?.recording.resumeRecording();
   recordingStore.setState({ phase: 'recording' });
 }
 
@@ -110,7 +110,11 @@ export function stopRecording(runtime: Runtime): Promise<StopResult> {
     if (!session) return 'not-recording';
     recordingStore.setState({ phase: 'stopping', session: null });
     try {
-      return await storeRecordedFile(runtime, await session.recording.stop(), session.reservation);
+      return await storeRecordedFile(
+        runtime,
+        await session.recording.stopRecording(),
+        session.reservation,
+      );
     } finally {
       // Awaited, so that the recorder never appears idle without its new take.
       await runtime.queryClient.invalidateQueries({ queryKey: [UNSAVED_TAKES_QUERY_KEY] });

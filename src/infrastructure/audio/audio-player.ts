@@ -8,10 +8,10 @@ export interface Playback {
   /** Null if the player cannot tell, as for AMR on Android. Such a file cannot seek. */
   readonly durationSec: number | null;
   addStatusListener(listener: (status: PlaybackStatus) => void): void;
-  play(): void;
-  pause(): void;
+  startPlayback(): void;
+  pausePlayback(): void;
   seekTo(positionSec: number): Promise<void>;
-  release(): void;
+  releasePlayback(): void;
 }
 
 export interface AudioPlayer {

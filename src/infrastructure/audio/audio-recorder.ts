@@ -19,9 +19,9 @@ export interface RecordedFile {
 export interface Recording {
   /** Must be polled. After an interruption such as a call, it reports `paused` until `resume`. */
   getStatus(): RecordingStatus;
-  pause(): void;
-  resume(): void;
-  stop(): Promise<RecordedFile>;
+  pauseRecording(): void;
+  resumeRecording(): void;
+  stopRecording(): Promise<RecordedFile>;
 }
 
 export interface AudioRecorder {

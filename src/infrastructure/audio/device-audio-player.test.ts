@@ -72,7 +72,7 @@ describe('loadFile', () => {
   });
 
   it('silences and unregisters the player on release', async () => {
-    (await loadWithStatus()).release();
+    (await loadWithStatus()).releasePlayback();
 
     expect(audioSystem.player.pause).toHaveBeenCalled();
     expect(audioSystem.player.remove).toHaveBeenCalled();

@@ -63,10 +63,10 @@ export function createDeviceAudioPlayer(): AudioPlayer {
             player.addListener('playbackStatusUpdate', (status) =>
               listener({ state: getPlaybackState(status), positionSec: status.currentTime }),
             ),
-          play: () => player.play(),
-          pause: () => player.pause(),
+          startPlayback: () => player.play(),
+          pausePlayback: () => player.pause(),
           seekTo: (positionSec) => seekExactly(player, positionSec),
-          release: () => releasePlayer(player),
+          releasePlayback: () => releasePlayer(player),
         };
       } catch (cause) {
         releasePlayer(player);

@@ -48,11 +48,11 @@ describe('startRecording', () => {
   });
 
   it.each([
-    ['pause', 'paused'],
-    ['resume', 'recording'],
+    ['pauseRecording', 'paused'],
+    ['resumeRecording', 'recording'],
   ])('tolerates a repeated %s', async (method, expectedState) => {
     const recording = await startRecording();
-    recording.pause();
+    recording.pauseRecording();
 
     recording[method]();
     recording[method]();
@@ -62,7 +62,7 @@ describe('startRecording', () => {
 
   it('pauses again when the system restarts a paused recorder', async () => {
     const recording = await startRecording();
-    recording.pause();
+    recording.pauseRecording();
 
     audioSystem.recorder.record();
 
@@ -100,7 +100,7 @@ describe('startRecording', () => {
     const recording = await startRecording();
     audioSystem.recorder.durationMillis = 10_040;
 
-    expect(await recording.stop()).toEqual({
+    expect(await recording.stopRecording()).toEqual({
       uri: 'file:///cache/recording.m4a',
       durationMs: 10_040,
     });
@@ -112,13 +112,13 @@ describe('startRecording', () => {
     audioSystem.recorder.mediaServicesDidReset = true;
     audioSystem.recorder.uri = 'file:///cache/empty.m4a';
 
-    expect(await recording.stop()).toMatchObject({ uri: 'file:///cache/recording.m4a' });
+    expect(await recording.stopRecording()).toMatchObject({ uri: 'file:///cache/recording.m4a' });
   });
 
   it('releases the recorder and leaves record mode on stop', async () => {
     const recording = await startRecording();
 
-    await recording.stop();
+    await recording.stopRecording();
 
     expect(audioSystem.recorder.isReleased).toBe(true);
     expect(audioSystem.mode).toMatchObject({ allowsRecording: false, playsInSilentMode: true });

@@ -54,12 +54,12 @@ function createRecording(recorder: NativeRecorder): Recording {
     }
     durationMs = status.durationMillis;
     // An iOS call pauses and later restarts the recorder, without an event for either.
-    if (!shouldRecord || !recorder.isRecording) pause();
+    if (!shouldRecord || !recorder.isRecording) pauseRecording();
     const state = shouldRecord ? 'recording' : 'paused';
     return { state, durationMs, levelDb: status.metering ?? SILENCE_DB };
   }
 
-  function pause(): void {
+  function pauseRecording(): void {
     shouldRecord = false;
     // Android throws if the recorder is not running.
     if (recorder.getStatus().isRecording) recorder.pause();
@@ -67,12 +67,12 @@ function createRecording(recorder: NativeRecorder): Recording {
 
   return {
     getStatus,
-    pause,
-    resume() {
+    pauseRecording,
+    resumeRecording() {
       if (!recorder.isRecording) recorder.record();
       shouldRecord = true;
     },
-    async stop() {
+    async stopRecording() {
       const recordedFile = { uri, durationMs: getStatus().durationMs };
       try {
         await recorder.stop();
