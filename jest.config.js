@@ -39,7 +39,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '2GB',
+  // A larger worker takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['<rootDir>/{src,test,dev,plugins,scripts}/**/*.test.{ts,tsx}']),
     // Android repeats the tests whose subject can differ by platform.
